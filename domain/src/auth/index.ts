@@ -1,0 +1,5 @@
+export interface AuthCollections {}
+
+export interface AuthActions {}
+
+export type AuthErrorCode = never;

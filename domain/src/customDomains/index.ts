@@ -1,0 +1,5 @@
+export interface CustomDomainCollections {}
+
+export interface CustomDomainActions {}
+
+export type CustomDomainErrorCode = never;

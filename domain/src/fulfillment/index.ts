@@ -1,0 +1,5 @@
+export interface FulfillmentCollections {}
+
+export interface FulfillmentActions {}
+
+export type FulfillmentErrorCode = never;

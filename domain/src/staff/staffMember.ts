@@ -1,0 +1,18 @@
+import type { StoreDocument } from '../common';
+
+export type StaffRole = 'owner' | 'staff';
+
+export interface StaffMember extends StoreDocument {
+  /** Null until the invite is accepted. */
+  user_id: string | null;
+  role: StaffRole;
+  display_name: string;
+  invited_email: string | null;
+  accepted: boolean;
+  created_at: number;
+}
+
+/** The id of an accepted member's document. firestore.rules builds the same id. */
+export function getStaffMemberId(storeId: string, userId: string): string {
+  return `${storeId}_${userId}`;
+}

@@ -1,0 +1,5 @@
+export interface StorefrontCollections {}
+
+export interface StorefrontActions {}
+
+export type StorefrontErrorCode = never;

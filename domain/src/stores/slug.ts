@@ -1,0 +1,3 @@
+export function isValidSlug(slug: string): boolean {
+  return /^[a-z0-9-]{3,30}$/.test(slug);
+}

@@ -1,0 +1,5 @@
+export interface ViewerCollections {}
+
+export interface ViewerActions {}
+
+export type ViewerErrorCode = never;
