@@ -10,6 +10,7 @@ export default defineConfig({
           include: ['{functions,dev}/**/*.test.{ts,tsx}'],
           exclude: ['**/node_modules/**', '**/dist/**', 'dev/app/**'],
           globalSetup: ['dev/emulators/setUpEmulators.ts'],
+          setupFiles: ['dev/indexes/checkIndexesAfterEachTest.ts'],
           testTimeout: 60_000,
           hookTimeout: 60_000,
         },

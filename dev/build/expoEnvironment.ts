@@ -1,0 +1,2 @@
+/** Keeps the Expo CLI from contacting Expo's servers or downloading DevTools. */
+export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
