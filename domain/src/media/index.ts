@@ -1,3 +1,5 @@
+import type { EmptyObject } from '../common';
+
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export const MAX_IMAGE_SIZE_BYTES = 10 * BYTES_PER_MEGABYTE;
@@ -58,7 +60,7 @@ export interface MediaActions {
     output: MediaUpload;
   };
   /** Queues the removal. An object that something still refers to is kept. */
-  removeMedia: { input: { url: string }; output: null };
+  removeMedia: { input: { url: string }; output: EmptyObject };
 }
 
 export function getMaxSizeMegabytes(kind: MediaKind): number {

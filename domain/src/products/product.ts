@@ -3,6 +3,8 @@ import type { StoreDocument } from '../common';
 export const MAX_STOCK = 1_000_000;
 export const MAX_PRODUCT_IMAGES = 10;
 export const MAX_PRODUCT_VARIANTS = 200;
+export const MAX_PRODUCT_OPTIONS = 3;
+export const MAX_OPTION_TEXT_LENGTH = 30;
 export const MAX_PRODUCT_NAME_LENGTH = 80;
 export const MAX_PRODUCT_DESCRIPTION_LENGTH = 2000;
 export const LOW_STOCK_THRESHOLD = 5;
@@ -41,16 +43,6 @@ export interface Product extends StoreDocument {
   created_at: number;
 }
 
-export interface SupplierItem {
-  id: string;
-  brand: string;
-  name: string;
-  wholesale_krw: number;
-  suggested_price_krw: number;
-  images: string[];
-  available: boolean;
-}
-
 export function getVariantLabel(variant: ProductVariant): string {
   return variant.option_values.join(' / ');
 }
@@ -58,4 +50,14 @@ export function getVariantLabel(variant: ProductVariant): string {
 /** Draft and hidden products are never shown or sold to buyers. */
 export function isProductPublic(product: Pick<Product, 'status'>): boolean {
   return product.status === 'on_sale' || product.status === 'sold_out';
+}
+
+export function isLowStock(product: Pick<Product, 'stock'>): boolean {
+  return product.stock > 0 && product.stock <= LOW_STOCK_THRESHOLD;
+}
+
+export function getPriceRange(product: Product): { minKrw: number; maxKrw: number } {
+  const variantPrices = product.variants.map((variant) => variant.price_krw ?? product.price_krw);
+  const prices = variantPrices.length > 0 ? variantPrices : [product.price_krw];
+  return { minKrw: Math.min(...prices), maxKrw: Math.max(...prices) };
 }
