@@ -1,0 +1,9 @@
+import { Hono } from 'hono';
+
+export interface FakeIdentityServer {
+  routes: Hono;
+}
+
+export function createFakeIdentityServer(): FakeIdentityServer {
+  return { routes: new Hono() };
+}

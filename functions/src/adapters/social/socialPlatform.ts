@@ -1,0 +1,1 @@
+export type SocialPlatforms = Record<string, never>;

@@ -1,0 +1,3 @@
+import type { ScheduledJob } from '../core/scheduledJob';
+
+export const billingJobs: ScheduledJob[] = [];

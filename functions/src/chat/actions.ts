@@ -1,0 +1,4 @@
+import type { ChatActions } from '@dangol/domain';
+import type { SellerActionTable } from '../core/sellerAction';
+
+export const chatActions: SellerActionTable<ChatActions> = {};

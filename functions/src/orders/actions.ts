@@ -1,0 +1,4 @@
+import type { OrderActions } from '@dangol/domain';
+import type { SellerActionTable } from '../core/sellerAction';
+
+export const orderActions: SellerActionTable<OrderActions> = {};

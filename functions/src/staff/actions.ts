@@ -1,0 +1,4 @@
+import type { StaffActions } from '@dangol/domain';
+import type { SellerActionTable } from '../core/sellerAction';
+
+export const staffActions: SellerActionTable<StaffActions> = {};

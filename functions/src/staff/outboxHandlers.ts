@@ -1,0 +1,3 @@
+import type { OutboxHandler } from '../outbox/outboxHandler';
+
+export const staffOutboxHandlers: OutboxHandler[] = [];
