@@ -1,3 +1,4 @@
 import type { OutboxHandler } from '../outbox/outboxHandler';
+import { removeMediaHandler } from './enqueueMediaRemoval';
 
-export const mediaOutboxHandlers: OutboxHandler[] = [];
+export const mediaOutboxHandlers: OutboxHandler[] = [removeMediaHandler];
