@@ -1,0 +1,3 @@
+import { runSupervisor } from './runSupervisor';
+
+void runSupervisor(process.env);
