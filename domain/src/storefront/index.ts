@@ -1,5 +1,9 @@
-export interface StorefrontCollections {}
+export * from './buyerApi';
+export * from './buyerInput';
+export * from './liveSnapshot';
 
-export interface StorefrontActions {}
+export type StorefrontCollections = Record<never, never>;
 
-export type StorefrontErrorCode = never;
+export type StorefrontActions = Record<never, never>;
+
+export type StorefrontErrorCode = 'invite_code_unknown' | 'pay_method_unavailable';
