@@ -50,6 +50,10 @@ service cloud.firestore {
       allow read: if isSignedIn();
     }
 
+    match /supplier_brands/{supplierBrandId} {
+      allow read: if isSignedIn();
+    }
+
     match /stores/{storeId} {
       allow update: if isSignedIn()
         && resource.data.owner_id == request.auth.uid

@@ -8,3 +8,6 @@ export interface PlanPrice {
   tier: PaidPlanTier;
   monthlyKrw: number;
 }
+
+/** The deep link that closes the billing provider's page. */
+export const PLAN_CHECKOUT_RETURN_URL = 'dangol://plans';

@@ -1,8 +1,11 @@
-import type { StoreDocument } from '../common';
+import type { EmptyObject, StoreDocument } from '../common';
 import type { Order, OrderState } from './order';
+import type { OrderRejectionCode } from './orderRequest';
 import type { DailySales, OrderSummary } from './orderTotals';
 
+export * from './applyOrderRequests';
 export * from './order';
+export * from './orderRequest';
 export * from './orderState';
 export * from './orderTotals';
 
@@ -14,23 +17,11 @@ export interface OrderCollections {
   invite_claims: StoreDocument;
 }
 
-export type OrderErrorCode =
-  | 'out_of_stock'
-  | 'product_unavailable'
-  | 'insufficient_points'
-  | 'store_closed'
-  | 'order_is_pending'
-  | 'order_is_paid'
-  | 'order_is_confirmed'
-  | 'order_is_shipped'
-  | 'order_is_cancelled'
-  | 'payment_amount_mismatch';
-
 export interface OrderTransitionFailure {
   orderId: string;
   /** Null if the store has no such order. */
   orderNumber: number | null;
-  code: OrderErrorCode | 'not_found';
+  code: OrderRejectionCode;
 }
 
 export interface OrderActions {
@@ -39,5 +30,5 @@ export interface OrderActions {
     input: { orderIds: string[]; toState: OrderState };
     output: { failures: OrderTransitionFailure[] };
   };
-  markOrderRefunded: { input: { orderId: string }; output: Record<string, never> };
+  markOrderRefunded: { input: { orderId: string }; output: EmptyObject };
 }

@@ -1,5 +1,5 @@
-import type { StoreDocument } from '../common';
-import type { OrderState } from './order';
+import { getSeoulDateKey, type StoreDocument } from '../common';
+import type { Order, OrderState } from './order';
 
 const FIRST_ORDER_NUMBER = 1001;
 
@@ -29,4 +29,49 @@ export function createEmptyOrderSummary(storeId: string): OrderSummary {
 
 export function getDailySalesId(storeId: string, dateKey: string): string {
   return `${storeId}_${dateKey}`;
+}
+
+/** An order before and after a transaction. `before` is undefined for a new order. */
+export interface OrderChange {
+  before: Order | undefined;
+  after: Order;
+}
+
+/** Calls `countOrder` with -1 for each order's old version and +1 for its new one. */
+function forEachOrderVersion(
+  changes: readonly OrderChange[],
+  countOrder: (order: Order, sign: number) => void,
+): void {
+  for (const { before, after } of changes) {
+    if (before) countOrder(before, -1);
+    countOrder(after, 1);
+  }
+}
+
+export function updateOrderSummary(summary: OrderSummary, changes: readonly OrderChange[]): OrderSummary {
+  const updatedSummary = { ...summary, state_counts: { ...summary.state_counts } };
+  forEachOrderVersion(changes, (order, sign) => {
+    updatedSummary.state_counts[order.state] += sign;
+    if (order.refund_status === 'due') updatedSummary.refund_due_count += sign;
+    updatedSummary.next_order_number = Math.max(updatedSummary.next_order_number, order.number + 1);
+  });
+  return updatedSummary;
+}
+
+/** Returns the amounts to add to each date's DailySales. Dates that do not change are left out. */
+export function calculateDailySalesDeltas(changes: readonly OrderChange[]): DailySales[] {
+  const deltasByDate = new Map<string, DailySales>();
+  forEachOrderVersion(changes, (order, sign) => {
+    if (order.state === 'cancelled') return;
+    const dateKey = getSeoulDateKey(order.created_at);
+    const delta = deltasByDate.get(dateKey);
+    deltasByDate.set(dateKey, {
+      id: getDailySalesId(order.store_id, dateKey),
+      store_id: order.store_id,
+      date_key: dateKey,
+      order_count: (delta?.order_count ?? 0) + sign,
+      revenue_krw: (delta?.revenue_krw ?? 0) + sign * order.total_krw,
+    });
+  });
+  return [...deltasByDate.values()].filter((delta) => delta.order_count !== 0 || delta.revenue_krw !== 0);
 }

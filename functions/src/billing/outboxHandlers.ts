@@ -1,3 +1,4 @@
 import type { OutboxHandler } from '../outbox/outboxHandler';
+import { subscriptionCancellationHandler } from './cancelSubscription';
 
-export const billingOutboxHandlers: OutboxHandler[] = [];
+export const billingOutboxHandlers: OutboxHandler[] = [subscriptionCancellationHandler];

@@ -1,3 +1,4 @@
 import type { ScheduledJob } from '../core/scheduledJob';
+import { suspendExpiredStores } from './suspendExpiredStores';
 
-export const billingJobs: ScheduledJob[] = [];
+export const billingJobs: ScheduledJob[] = [suspendExpiredStores];

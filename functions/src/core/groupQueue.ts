@@ -57,6 +57,7 @@ export function createGroupQueue<Request, Result>(
       }
       const queue = [{ request, resolve, reject }];
       queuesByKey.set(key, queue);
-      void drainQueue(context, key, queue);
+      // Deferred, so that requests enqueued in the same synchronous run share the first group.
+      queueMicrotask(() => void drainQueue(context, key, queue));
     });
 }

@@ -1,0 +1,74 @@
+import { applyStockDelta } from '../products';
+import { awardInvitePoints, reverseOrderPoints } from './applyPoints';
+import type { Order, OrderActor, OrderState } from './order';
+import type { OrderResult, SalesState } from './orderRequest';
+import { canTransitionOrder, isPaymentReceived } from './orderState';
+
+export function saveOrder(state: SalesState, order: Order): OrderResult {
+  state.orders.set(order.id, order);
+  return { order, errorCode: null };
+}
+
+function updateBuyerTotals(state: SalesState, order: Order, sign: 1 | -1): void {
+  const buyer = state.members.get(order.member_id);
+  if (!buyer) return;
+  state.members.set(buyer.id, {
+    ...buyer,
+    total_spent_krw: buyer.total_spent_krw + sign * order.total_krw,
+    paid_order_count: buyer.paid_order_count + sign,
+  });
+}
+
+/** A product or variant that has been deleted since the sale has no stock to restore. */
+function restoreStock(state: SalesState, order: Order): void {
+  for (const item of order.items) {
+    const product = state.products.get(item.product_id);
+    const restockedProduct = product && applyStockDelta(product, item.variant_id, item.qty);
+    if (restockedProduct) state.products.set(restockedProduct.id, restockedProduct);
+  }
+}
+
+export function applyTransition(
+  state: SalesState,
+  order: Order,
+  toState: OrderState,
+  actor: OrderActor,
+  nowMs: number,
+): OrderResult {
+  // Two people may tap the same button at once, and a client may retry. Both already have what they asked for.
+  if (order.state === toState) return { order, errorCode: null };
+  if (!canTransitionOrder(order.state, toState)) return { order, errorCode: `order_is_${order.state}` };
+
+  const changedOrder: Order = {
+    ...order,
+    state: toState,
+    history: [...order.history, { state: toState, at: nowMs, actor }],
+  };
+  if (toState === 'paid') {
+    updateBuyerTotals(state, order, 1);
+    changedOrder.invite_award = awardInvitePoints(state, order, nowMs);
+  }
+  if (toState === 'cancelled') {
+    restoreStock(state, order);
+    reverseOrderPoints(state, order, nowMs);
+    if (isPaymentReceived(order.state)) {
+      updateBuyerTotals(state, order, -1);
+      changedOrder.refund_status = order.total_krw > 0 ? 'due' : 'none';
+    }
+  }
+  return saveOrder(state, changedOrder);
+}
+
+export function applyPayment(state: SalesState, order: Order, amountKrw: number, nowMs: number): OrderResult {
+  if (amountKrw !== order.total_krw) return { order, errorCode: 'payment_amount_mismatch' };
+  if (order.state === 'pending')
+    return applyTransition(state, order, 'paid', { kind: 'payment_webhook', name: null }, nowMs);
+  if (order.state === 'cancelled' && order.refund_status === 'none')
+    return saveOrder(state, { ...order, refund_status: 'due' });
+  return { order, errorCode: null };
+}
+
+export function applyRefund(state: SalesState, order: Order): OrderResult {
+  if (order.refund_status === 'none') return { order, errorCode: 'no_refund_due' };
+  return saveOrder(state, { ...order, refund_status: 'refunded' });
+}

@@ -1,0 +1,28 @@
+import type { EmptyObject } from '@dangol/domain';
+import type { DocumentWriter } from '../core/documents';
+import type { StaffCaller } from '../core/sellerAction';
+import type { ServerContext } from '../core/serverContext';
+import { enqueueOutboxMessage } from '../outbox/enqueueOutboxMessage';
+import type { OutboxHandler } from '../outbox/outboxHandler';
+
+export const subscriptionCancellationHandler: OutboxHandler<null> = {
+  kind: 'cancel_subscription',
+  maxAttempts: 30,
+  deliver: (context, _payload, message) =>
+    context.billingProvider.cancelSubscription(message.store_id, message.id),
+};
+
+/** Stops renewals as part of another change, such as a deletion request. */
+export function enqueueSubscriptionCancellation(
+  context: ServerContext,
+  writer: DocumentWriter,
+  storeId: string,
+): void {
+  enqueueOutboxMessage(context, writer, subscriptionCancellationHandler, storeId, null);
+}
+
+/** Stops renewals. The plan lasts to the end of the paid period. */
+export async function cancelSubscription(context: ServerContext, caller: StaffCaller): Promise<EmptyObject> {
+  await context.billingProvider.cancelSubscription(caller.storeId, caller.idempotencyKey);
+  return {};
+}
