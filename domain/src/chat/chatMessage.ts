@@ -1,20 +1,67 @@
-import type { StoreDocument } from '../common';
+import { countCharacters, DAY_MS, normalizeText, type StoreDocument } from '../common';
+import type { ReplyDeliveries, ReplyTarget } from './chatReply';
 
 export const MAX_CHAT_MESSAGE_LENGTH = 200;
+/** The platforms allow 30 days. The last day is the margin for the deletion job. */
+export const SOCIAL_CHAT_RETENTION_MS = 29 * DAY_MS;
 
-export const CHAT_SOURCES = ['store', 'video_a', 'video_b'] as const;
+export const SOCIAL_CHAT_SOURCES = ['video_a', 'video_b'] as const;
+export const CHAT_SOURCES = ['store', ...SOCIAL_CHAT_SOURCES] as const;
 export type ChatSource = (typeof CHAT_SOURCES)[number];
+
+/** One of the console's filtered views of a broadcast's chat. */
+export type ChatFilter = 'all' | 'questions' | ChatSource;
 
 export interface ChatMessage extends StoreDocument {
   broadcast_id: string;
   source: ChatSource;
+  /** The platform's id of the message, or the sender's request id for a store message or a reply. */
+  external_id: string;
+  /** Unique and immutable. Sorting by it gives every reader the same order, oldest first. */
+  order_key: string;
+  /** The filters that show this message, so that one `array-contains` query serves them all. */
+  filters: ChatFilter[];
+  /** Empty when the platform withholds the author. For a reply, the staff member who wrote it. */
   author_name: string;
   body: string;
+  /** The source's own time, which may lag arrival by a polling interval. Never used for ordering. */
   sent_at: number;
-  is_reply: boolean;
   hidden: boolean;
   /** The author, for store messages from buyers. */
   member_id: string | null;
-  /** Set on social platforms' messages, which may be kept for 30 days. */
+  is_returning_buyer: boolean;
+  is_question: boolean;
+  is_answered: boolean;
+  is_reply: boolean;
+  /** Null unless this is a reply to one message. */
+  reply_to: ReplyTarget | null;
+  /** Empty unless this is a reply. */
+  deliveries: ReplyDeliveries;
+  /** Set on messages that hold a social platform's data. */
   expires_at: number | null;
+}
+
+/** A store viewer who may not write in any of the store's broadcasts. */
+export interface ChatMute extends StoreDocument {
+  member_id: string;
+  member_name: string;
+  created_at: number;
+}
+
+export function getChatMuteId(storeId: string, memberId: string): string {
+  return `${storeId}_${memberId}`;
+}
+
+export function compareChatMessages(
+  first: Pick<ChatMessage, 'order_key'>,
+  second: Pick<ChatMessage, 'order_key'>,
+): number {
+  if (first.order_key === second.order_key) return 0;
+  return first.order_key < second.order_key ? -1 : 1;
+}
+
+/** Returns why `body` cannot be sent, or null when it can. */
+export function validateChatBody(body: string): 'chat_message_empty' | 'chat_message_too_long' | null {
+  if (normalizeText(body) === '') return 'chat_message_empty';
+  return countCharacters(body.trim()) > MAX_CHAT_MESSAGE_LENGTH ? 'chat_message_too_long' : null;
 }
