@@ -3,6 +3,17 @@ import type { StoreDocument } from '../common';
 export type VideoChannelKind = 'video_a' | 'video_b' | 'video_c';
 export type ChannelKind = 'store' | VideoChannelKind | 'messenger';
 
+/** The platforms that connect through OAuth and carry chat. */
+export const SOCIAL_CHAT_KINDS = ['video_a', 'video_b'] as const;
+export type SocialChatKind = (typeof SOCIAL_CHAT_KINDS)[number];
+
+export const CONNECTABLE_CHANNEL_KINDS = ['video_a', 'video_b', 'video_c', 'messenger'] as const;
+export type ConnectableChannelKind = (typeof CONNECTABLE_CHANNEL_KINDS)[number];
+
+/** Faults of the connected account, which last until the owner reconnects it. */
+export const CHANNEL_FAULTS = ['token_expired', 'permission_missing', 'account_ineligible'] as const;
+export type ChannelFault = (typeof CHANNEL_FAULTS)[number];
+
 export const PLATFORM_NAMES: Record<VideoChannelKind, string> = {
   video_a: 'YouTube',
   video_b: 'Facebook',
@@ -13,9 +24,11 @@ export interface Channel extends StoreDocument {
   kind: ChannelKind;
   external_id: string | null;
   account_name: string | null;
+  /** The messenger's number that viewers text, as digits. Absent on other kinds. */
+  receiving_number?: string;
   status: 'connected' | 'error' | 'disconnected';
   /** A stable code that the app translates. Never a platform's own message, which may hold a secret. */
-  last_error: string | null;
+  last_error: ChannelFault | null;
   updated_at: number;
 }
 
@@ -35,4 +48,8 @@ export function createStoreChannel(storeId: string, nowMs: number): Channel {
     last_error: null,
     updated_at: nowMs,
   };
+}
+
+export function isChannelFault(reason: string | null): reason is ChannelFault {
+  return CHANNEL_FAULTS.some((fault) => fault === reason);
 }

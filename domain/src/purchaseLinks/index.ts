@@ -1,10 +1,12 @@
-import type { LinkRequest } from './linkRequest';
+import type { LinkClaim, LinkRequest, LinkSummary } from './linkRequest';
 
 export * from './containsNickname';
 export * from './linkRequest';
 
 export interface PurchaseLinkCollections {
   link_requests: LinkRequest;
+  link_claims: LinkClaim;
+  link_summaries: LinkSummary;
 }
 
 export interface PurchaseLinkActions {}

@@ -1,1 +1,64 @@
-export type SocialPlatforms = Record<string, never>;
+import type { RemoteBroadcast, SocialChatKind } from '@dangol/domain';
+
+export interface PlatformTokens {
+  accessToken: string;
+  /** Null for an access token that does not expire. */
+  accessTokenExpiresAtMs: number | null;
+  /** What renews and revokes the grant: Google's refresh token, or Facebook's user token. */
+  grantToken: string;
+}
+
+/** A YouTube channel or a Facebook Page that a grant covers. */
+export interface PlatformAccount {
+  accountId: string;
+  name: string;
+  isEligible: boolean;
+  tokens: PlatformTokens;
+}
+
+export interface PlatformSession {
+  accountId: string;
+  accessToken: string;
+}
+
+export interface PlatformMessage {
+  externalId: string;
+  /** Facebook often withholds the author. */
+  authorName: string | null;
+  body: string;
+  sentAtMs: number;
+  isFromSeller: boolean;
+}
+
+export interface ChatPage {
+  /** Oldest first. May repeat messages of earlier pages. */
+  messages: PlatformMessage[];
+  nextCursor: string | null;
+  /** The minimum wait before the next read. */
+  pollIntervalMs: number;
+}
+
+/** Every method rejects with a PlatformError. */
+export interface SocialPlatform {
+  getAuthorizationUrl(state: string, redirectUri: string): string;
+  /** Exchanges an authorization code. Rejects with `permission_missing` unless every scope was granted. */
+  authorize(code: string, redirectUri: string, nowMs: number): Promise<PlatformAccount[]>;
+  refreshTokens(tokens: PlatformTokens, nowMs: number): Promise<PlatformTokens>;
+  revokeTokens(tokens: PlatformTokens): Promise<void>;
+  createBroadcast(
+    session: PlatformSession,
+    details: { title: string; description: string; nowMs: number },
+  ): Promise<{ remoteBroadcast: RemoteBroadcast; destinationUrl: string }>;
+  /** Succeeds if the broadcast has already ended. */
+  endBroadcast(session: PlatformSession, broadcast: RemoteBroadcast): Promise<void>;
+  readChat(session: PlatformSession, broadcast: RemoteBroadcast, cursor: string | null): Promise<ChatPage>;
+  sendReply(
+    session: PlatformSession,
+    broadcast: RemoteBroadcast,
+    reply: { body: string; replyToExternalId: string | null },
+  ): Promise<void>;
+  readViewerCount(session: PlatformSession, broadcast: RemoteBroadcast): Promise<number | null>;
+}
+
+/** Holds the platforms that the operator has configured. */
+export type SocialPlatforms = Partial<Record<SocialChatKind, SocialPlatform>>;
