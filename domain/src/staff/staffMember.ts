@@ -1,5 +1,9 @@
 import type { StoreDocument } from '../common';
 
+export const MAX_DISPLAY_NAME_LENGTH = 30;
+/** Counts the owner and pending invites. */
+export const MAX_STAFF_MEMBERS = 20;
+
 export type StaffRole = 'owner' | 'staff';
 
 export interface StaffMember extends StoreDocument {
@@ -9,6 +13,7 @@ export interface StaffMember extends StoreDocument {
   display_name: string;
   invited_email: string | null;
   accepted: boolean;
+  /** When the member joined, or when a pending invite was last sent. */
   created_at: number;
 }
 
