@@ -1,4 +1,11 @@
-export interface ViewerCollections {}
+import type { ViewerShard } from './viewerShard';
+
+export * from './applyLeaseRequests';
+export * from './viewerShard';
+
+export interface ViewerCollections {
+  viewer_shards: ViewerShard;
+}
 
 export interface ViewerActions {}
 
