@@ -17,11 +17,18 @@ const amountSchema = z.preprocess(
   priceSchema,
 );
 
+/** One spelling for texts that look the same, so that a brand is not listed twice. */
+function createLineSchema(maxLength: number): z.ZodString {
+  return createNameSchema(maxLength)
+    .overwrite((text) => text.normalize('NFC').replace(/\s+/g, ' '))
+    .refine((text) => !/\p{Cc}/u.test(text), 'Must not hold a control character');
+}
+
 // Strict, so that a misspelled optional field is reported and does not silently take its default.
 const itemSchema = z.strictObject({
   id: z.preprocess((value) => (typeof value === 'number' ? String(value) : value), documentIdSchema),
-  brand: createNameSchema(MAX_BRAND_LENGTH).normalize('NFC'),
-  name: createNameSchema(MAX_PRODUCT_NAME_LENGTH).normalize('NFC'),
+  brand: createLineSchema(MAX_BRAND_LENGTH),
+  name: createLineSchema(MAX_PRODUCT_NAME_LENGTH),
   wholesale_krw: amountSchema,
   suggested_price_krw: amountSchema,
   images: z.array(mediaUrlSchema).max(MAX_PRODUCT_IMAGES).default([]),
