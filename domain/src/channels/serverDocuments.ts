@@ -35,8 +35,6 @@ export interface RemoteBroadcast {
   broadcast_id: string;
   /** What replies are posted to: YouTube's live chat, or Facebook's video. */
   chat_id: string;
-  /** YouTube's stream resource, which is deleted at the end. */
-  stream_id: string | null;
 }
 
 /** The working state of a ChatRelay, under the same id. */
@@ -48,6 +46,7 @@ export interface ChatRelayLease extends StoreDocument {
   remote_broadcast: RemoteBroadcast | null;
   cursor: string | null;
   failure_count: number;
+  viewer_count_due_at: number;
 }
 
 /** Marks a reply as sent by the console, so that the relay skips the platform's copy of it. */

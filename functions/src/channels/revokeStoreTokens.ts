@@ -16,12 +16,17 @@ async function revokeCredential(context: ServerContext, credential: ChannelCrede
   }
 }
 
-/** Revoking drops the account's whole grant, so it must not happen while another connection relies on that grant. */
+/**
+ * Revoking drops the person's whole grant. So it is skipped while another store uses the same account,
+ * or after this store has connected again, perhaps to another Page of the same person.
+ */
 async function revokeUnlessShared(context: ServerContext, credential: ChannelCredential): Promise<void> {
-  const accountCredentials = await listDocuments(
-    getCollection(context, 'channel_credentials').where('account_id', '==', credential.account_id),
-  );
-  const isShared = accountCredentials.some((other) => other.connection_id !== credential.connection_id);
+  const credentials = getCollection(context, 'channel_credentials');
+  const relatedCredentials = [
+    ...(await listDocuments(credentials.where('account_id', '==', credential.account_id))),
+    ...(await listDocuments(credentials.where('id', '==', credential.id))),
+  ];
+  const isShared = relatedCredentials.some((other) => other.connection_id !== credential.connection_id);
   if (!isShared) await revokeCredential(context, credential);
 }
 

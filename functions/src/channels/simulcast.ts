@@ -52,6 +52,7 @@ export function enqueueSimulcastStart(
       remote_broadcast: null,
       cursor: null,
       failure_count: 0,
+      viewer_count_due_at: 0,
     });
   }
 }
