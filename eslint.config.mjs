@@ -10,8 +10,8 @@ const NO_DEV = restrict(
   'Production code never imports dev tooling.',
 );
 const NO_OTHER_WORKSPACE = restrict(
-  String.raw`^@dangol/(app|functions|ingest)|\.\./(app|functions|domain)/|\.\./ingest/src/`,
-  'Workspaces share code only through @dangol/domain.',
+  String.raw`^@dangol/(app|functions|ingest)(?!/signing$)|\.\./(app|functions|domain)/|\.\./ingest/src/`,
+  'Workspaces share code only through @dangol/domain and @dangol/functions/signing.',
 );
 const NO_FIREBASE = restrict('^@?firebase(/|$)', 'Only app/src/services imports firebase.');
 const NO_ALERT = restrict('^react-native$', 'Use the common dialog.', { importNames: ['Alert'] });
@@ -32,7 +32,14 @@ function restrictImports(files, patterns) {
 }
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', '.cache/', 'screenshots/', 'test-results/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '**/.cache/',
+    'functions/src/storefront/public/',
+    'screenshots/',
+    'test-results/',
+  ]),
   {
     files: ['app/**/*.{ts,tsx}', 'dev/app/**/*.{ts,tsx}'],
     extends: [expoConfig],
@@ -51,6 +58,8 @@ export default defineConfig(
     linterOptions: { noInlineConfig: true },
     rules: {
       eqeqeq: 'error',
+      // A feature's part of a central type table may be empty.
+      '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'always' }],
       'no-warning-comments': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       '@typescript-eslint/no-require-imports': ['error', { allow: [String.raw`\.(png|ttf)$`] }],

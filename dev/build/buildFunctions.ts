@@ -2,6 +2,7 @@ import { cpSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import { REPOSITORY_ROOT } from '../repositoryRoot';
+import { buildStorefrontAssets } from './buildStorefrontAssets';
 
 interface FunctionsTarget {
   /** Relative to the repository root, like `outputDirectory`. */
@@ -13,9 +14,10 @@ export const PRODUCTION_FUNCTIONS: FunctionsTarget = {
   entryPath: 'functions/src/index.ts',
   outputDirectory: 'functions/dist',
 };
+// Inside functions/, so that the bundle resolves that workspace's node_modules.
 export const DEV_FUNCTIONS: FunctionsTarget = {
   entryPath: 'dev/functions/index.ts',
-  outputDirectory: 'dev/dist/functions',
+  outputDirectory: 'functions/.cache/dev-bundle',
 };
 
 function readJson<Content>(path: string): Content {
@@ -56,6 +58,7 @@ export async function buildFunctions({ entryPath, outputDirectory }: FunctionsTa
     sourcemap: true,
     external: Object.keys(dependencies),
   });
+  await buildStorefrontAssets();
   cpSync(join(REPOSITORY_ROOT, 'functions/src/storefront/public'), join(outputPath, 'public'), {
     recursive: true,
   });

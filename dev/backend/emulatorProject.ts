@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { deleteApp, getApps, initializeApp } from 'firebase-admin/app';
+import { getAuth, type Auth } from 'firebase-admin/auth';
+import { getFirestore, type Firestore } from 'firebase-admin/firestore';
+import { DEFAULT_PROJECT_ID, getEmulatorHosts } from '../emulators/emulatorHosts';
+import { REPOSITORY_ROOT } from '../repositoryRoot';
+
+export interface EmulatorProject {
+  projectId: string;
+  firestore: Firestore;
+  remove: () => Promise<void>;
+}
+
+/**
+ * Auth cannot be isolated by project, so tests use unique users. It lives on the default app, with
+ * which callable functions verify ID tokens.
+ */
+export function getSharedAuth(): Auth {
+  const defaultApp = getApps().find((app) => app.name === '[DEFAULT]');
+  return getAuth(defaultApp ?? initializeApp({ projectId: DEFAULT_PROJECT_ID }));
+}
+
+async function callEmulatorApi(method: string, path: string, body?: object): Promise<void> {
+  const url = `http://${getEmulatorHosts().firestore}/emulator/v1/projects/${path}`;
+  const response = await fetch(url, { method, body: JSON.stringify(body) });
+  if (!response.ok) throw new Error(`Emulator request failed: url=${url}, body=${await response.text()}`);
+}
+
+/** Creates an empty Firestore project that enforces firestore.rules. */
+export async function createEmulatorProject(): Promise<EmulatorProject> {
+  const projectId = `demo-${randomUUID().slice(0, 18)}`;
+  const content = readFileSync(join(REPOSITORY_ROOT, 'firestore.rules'), 'utf8');
+  await callEmulatorApi('PUT', `${projectId}:securityRules`, { rules: { files: [{ content }] } });
+  const app = initializeApp({ projectId }, projectId);
+  const firestore = getFirestore(app);
+  return {
+    projectId,
+    firestore,
+    async remove() {
+      await callEmulatorApi('DELETE', `${projectId}/databases/(default)/documents`);
+      await firestore.terminate();
+      await deleteApp(app);
+    },
+  };
+}
