@@ -1,0 +1,27 @@
+import { useEffect, useState } from 'react';
+import { Keyboard, Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+// Only iOS announces the keyboard before it moves.
+const SHOW_EVENT = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+const HIDE_EVENT = Platform.OS === 'ios' ? 'keyboardWillHide' : 'keyboardDidHide';
+
+export function useIsKeyboardVisible(): boolean {
+  const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible());
+
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener(SHOW_EVENT, () => setIsVisible(true)),
+      Keyboard.addListener(HIDE_EVENT, () => setIsVisible(false)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+
+  return isVisible;
+}
+
+/** The bottom safe-area inset, or zero while the keyboard covers that area. */
+export function useBottomInset(): number {
+  const insets = useSafeAreaInsets();
+  return useIsKeyboardVisible() ? 0 : insets.bottom;
+}

@@ -1,0 +1,156 @@
+import type { SellerMediaKind } from '@dangol/domain';
+import { useEffect, useState } from 'react';
+import { getErrorCode, type AppErrorCode } from '../lib/appError';
+import { createClientId } from '../lib/clientId';
+import { getErrorMessage } from '../locales';
+import type { LocalFile, MediaSource } from '../services/device/deviceServices';
+import { useMediaPicker, type MediaPickerIssue } from './useMediaPicker';
+import { useServices } from './useServices';
+import { useStore } from './useSession';
+import { useStrings } from './useStrings';
+
+export interface MediaItem {
+  id: string;
+  status: 'uploading' | 'uploaded' | 'failed';
+  progress: number;
+  /** Null for an item that was already stored when the form opened. */
+  file: LocalFile | null;
+  /** Null until uploaded. */
+  url: string | null;
+  errorCode: AppErrorCode | null;
+}
+
+export interface MediaUploadState {
+  items: MediaItem[];
+  /** The uploaded items' URLs, in order. */
+  urls: string[];
+  maxCount: number;
+  isUploading: boolean;
+  /** Whether an item is uploading or has failed. Saving now would leave it out. */
+  isIncomplete: boolean;
+  isDirty: boolean;
+  uploadErrorMessage: string | null;
+  pickerIssue: MediaPickerIssue | null;
+  /** With a `maxCount` of 1, the picked file replaces the current item. */
+  pick: (source: MediaSource) => Promise<void>;
+  /** Also cancels the item's upload. */
+  remove: (itemId: string) => void;
+  retry: (itemId: string) => void;
+  move: (itemId: string, toIndex: number) => void;
+  /** Replaces the items with stored URLs, deleting nothing. Call it after a save that keeps the form open. */
+  reset: (urls?: readonly string[]) => void;
+}
+
+interface MediaUploadOptions {
+  kind: SellerMediaKind;
+  /** Read on mount. */
+  initialUrls?: readonly string[];
+  maxCount?: number;
+}
+
+function createStoredItem(url: string): MediaItem {
+  return { id: url, status: 'uploaded', progress: 1, file: null, url, errorCode: null };
+}
+
+/** The media of one form field. Each file starts uploading as soon as it is picked. */
+export function useMediaUpload({
+  kind,
+  initialUrls = [],
+  maxCount = 1,
+}: MediaUploadOptions): MediaUploadState {
+  const mediaStore = useServices().getMediaStore(useStore().id);
+  const strings = useStrings();
+  const picker = useMediaPicker(kind);
+  const [savedUrls, setSavedUrls] = useState(initialUrls);
+  const [items, setItems] = useState(() => initialUrls.map(createStoredItem));
+  const [abortControllers] = useState(() => new Map<string, AbortController>());
+
+  useEffect(() => () => abortControllers.forEach((controller) => controller.abort()), [abortControllers]);
+
+  function updateItem(itemId: string, changes: Partial<MediaItem>): void {
+    setItems((currentItems) =>
+      currentItems.map((item) => (item.id === itemId ? { ...item, ...changes } : item)),
+    );
+  }
+
+  function startUpload(itemId: string, file: LocalFile): void {
+    const controller = new AbortController();
+    abortControllers.set(itemId, controller);
+    updateItem(itemId, { status: 'uploading', progress: 0, errorCode: null });
+    mediaStore
+      .upload(file, kind, {
+        signal: controller.signal,
+        onProgress: (progress) => updateItem(itemId, { progress }),
+      })
+      .then(
+        (url) => updateItem(itemId, { status: 'uploaded', progress: 1, url }),
+        (error: unknown) => updateItem(itemId, { status: 'failed', errorCode: getErrorCode(error) }),
+      );
+  }
+
+  function remove(itemId: string): void {
+    const item = items.find(({ id }) => id === itemId);
+    abortControllers.get(itemId)?.abort();
+    // An object that was already stored is removed by the server when the form is saved without it.
+    if (item?.file && item.url) mediaStore.remove(item.url).catch(() => undefined);
+    setItems((currentItems) => currentItems.filter(({ id }) => id !== itemId));
+  }
+
+  async function pick(source: MediaSource): Promise<void> {
+    const files = await picker.pickFiles(source, Math.max(1, maxCount - items.length));
+    if (maxCount === 1 && files.length > 0) items.forEach(({ id }) => remove(id));
+    for (const file of files) {
+      const item: MediaItem = {
+        id: createClientId(),
+        status: 'uploading',
+        progress: 0,
+        file,
+        url: null,
+        errorCode: null,
+      };
+      setItems((currentItems) => [...currentItems, item]);
+      startUpload(item.id, file);
+    }
+  }
+
+  function retry(itemId: string): void {
+    const file = items.find(({ id }) => id === itemId)?.file;
+    if (file) startUpload(itemId, file);
+  }
+
+  function move(itemId: string, toIndex: number): void {
+    setItems((currentItems) => {
+      const otherItems = currentItems.filter(({ id }) => id !== itemId);
+      return [
+        ...otherItems.slice(0, toIndex),
+        ...currentItems.filter(({ id }) => id === itemId),
+        ...otherItems.slice(toIndex),
+      ];
+    });
+  }
+
+  function reset(nextUrls: readonly string[] = []): void {
+    abortControllers.forEach((controller) => controller.abort());
+    setSavedUrls(nextUrls);
+    setItems(nextUrls.map(createStoredItem));
+  }
+
+  const urls = items.flatMap(({ url }) => url ?? []);
+  const isIncomplete = urls.length < items.length;
+  const errorCode = items.find(({ status }) => status === 'failed')?.errorCode;
+  return {
+    items,
+    urls,
+    maxCount,
+    isUploading: items.some(({ status }) => status === 'uploading'),
+    isIncomplete,
+    isDirty: isIncomplete || urls.join() !== savedUrls.join(),
+    uploadErrorMessage: errorCode ? getErrorMessage(strings, errorCode) : null,
+    pickerIssue: picker.issue,
+    pick,
+    remove,
+    retry,
+    move,
+    reset,
+  };
+}

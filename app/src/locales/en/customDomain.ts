@@ -1,0 +1,5 @@
+import type { ErrorMessages } from '../errorMessages';
+
+export const customDomain = {
+  errors: {} satisfies ErrorMessages,
+};

@@ -1,0 +1,5 @@
+import type { alerts as english } from '../en/alerts';
+
+export const alerts: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { auth as english } from '../en/auth';
+
+export const auth: typeof english = {
+  errors: {},
+};

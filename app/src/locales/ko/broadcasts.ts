@@ -1,0 +1,5 @@
+import type { broadcasts as english } from '../en/broadcasts';
+
+export const broadcasts: typeof english = {
+  errors: {},
+};

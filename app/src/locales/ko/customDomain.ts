@@ -1,0 +1,5 @@
+import type { customDomain as english } from '../en/customDomain';
+
+export const customDomain: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { customers as english } from '../en/customers';
+
+export const customers: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { marketing as english } from '../en/marketing';
+
+export const marketing: typeof english = {
+  errors: {},
+};

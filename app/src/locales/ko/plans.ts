@@ -1,0 +1,5 @@
+import type { plans as english } from '../en/plans';
+
+export const plans: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { staff as english } from '../en/staff';
+
+export const staff: typeof english = {
+  errors: {},
+};

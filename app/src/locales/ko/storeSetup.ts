@@ -1,0 +1,5 @@
+import type { storeSetup as english } from '../en/storeSetup';
+
+export const storeSetup: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,107 @@
+import { readSessionValue, removeSessionValues, writeSessionValue } from '../deviceStorage';
+
+/** At three UTF-8 bytes a character, a chunk stays under 1 MB. Android cannot read values near 2 MB. */
+const MAX_CHUNK_LENGTH = 300_000;
+const MAX_CHUNKS_PER_LIST = 4;
+/** Android caps the whole of AsyncStorage at 6 MB. */
+const MAX_TOTAL_LENGTH = 3_000_000;
+const MAX_LIST_COUNT = 200;
+const INDEX_KEY = 'lists';
+
+interface IndexEntry {
+  cacheKey: string;
+  cachedAtMs: number;
+  chunkCount: number;
+  jsonLength: number;
+}
+
+export interface CachedList<Document> {
+  documents: Document[];
+  cachedAtMs: number;
+}
+
+let lastUpdate: Promise<void> = Promise.resolve();
+
+/** Returns `document` without the secret and encrypted fields, which never enter device storage. */
+export function omitSecretFields(document: object): object {
+  return Object.fromEntries(
+    Object.entries(document).filter(([name]) => name !== 'stream_key' && !name.endsWith('_enc')),
+  );
+}
+
+function getChunkKeys({ cacheKey, chunkCount }: Pick<IndexEntry, 'cacheKey' | 'chunkCount'>): string[] {
+  return Array.from({ length: chunkCount }, (_, chunkIndex) => `list:${cacheKey}:${chunkIndex}`);
+}
+
+/** Keeps the leading documents that fit in MAX_CHUNKS_PER_LIST chunks. */
+function splitIntoChunks(documents: readonly object[]): { chunks: object[][]; jsonLength: number } {
+  const chunks: object[][] = [];
+  let chunkLength = Infinity;
+  let jsonLength = 0;
+  for (const document of documents) {
+    const storedDocument = omitSecretFields(document);
+    const documentLength = JSON.stringify(storedDocument).length + 1;
+    if (documentLength > MAX_CHUNK_LENGTH) break;
+    if (chunkLength + documentLength > MAX_CHUNK_LENGTH) {
+      if (chunks.length === MAX_CHUNKS_PER_LIST) break;
+      chunks.push([]);
+      chunkLength = 0;
+    }
+    chunks.at(-1)?.push(storedDocument);
+    chunkLength += documentLength;
+    jsonLength += documentLength;
+  }
+  return { chunks, jsonLength };
+}
+
+/** Returns the entries, most recently written first. */
+async function readIndex(): Promise<IndexEntry[]> {
+  const index = await readSessionValue<IndexEntry[]>(INDEX_KEY);
+  return Array.isArray(index) ? index : [];
+}
+
+function selectEntriesWithinBudget(entries: readonly IndexEntry[]): IndexEntry[] {
+  let totalLength = 0;
+  return entries.slice(0, MAX_LIST_COUNT).filter((entry) => {
+    totalLength += entry.jsonLength;
+    return totalLength <= MAX_TOTAL_LENGTH;
+  });
+}
+
+async function replaceList(cacheKey: string, { documents, cachedAtMs }: CachedList<object>): Promise<void> {
+  const { chunks, jsonLength } = splitIntoChunks(documents);
+  const entry = { cacheKey, cachedAtMs, chunkCount: chunks.length, jsonLength };
+  const previousEntries = await readIndex();
+  const entries = selectEntriesWithinBudget([
+    entry,
+    ...previousEntries.filter((other) => other.cacheKey !== cacheKey),
+  ]);
+  const keptKeys = new Set(entries.flatMap(getChunkKeys));
+  await Promise.all([
+    removeSessionValues(previousEntries.flatMap(getChunkKeys).filter((key) => !keptKeys.has(key))),
+    ...getChunkKeys(entry).map((key, chunkIndex) => writeSessionValue(key, chunks[chunkIndex])),
+    writeSessionValue(INDEX_KEY, entries),
+  ]);
+}
+
+/** Stores a list, evicting the least recently written lists when the cache is full. */
+export function writeCachedList(cacheKey: string, list: CachedList<object>): Promise<void> {
+  lastUpdate = lastUpdate.then(() => replaceList(cacheKey, list));
+  return lastUpdate;
+}
+
+/** Resolves once every list write requested so far has reached storage. */
+export function waitForCachedListWrites(): Promise<void> {
+  return lastUpdate;
+}
+
+/** Resolves with null when the list is not cached or any part of it is unreadable. */
+export async function readCachedList<Document>(cacheKey: string): Promise<CachedList<Document> | null> {
+  await lastUpdate;
+  const entry = (await readIndex()).find((candidate) => candidate.cacheKey === cacheKey);
+  if (!entry) return null;
+  const chunks = await Promise.all(getChunkKeys(entry).map((key) => readSessionValue<Document[]>(key)));
+  return chunks.every((chunk) => Array.isArray(chunk))
+    ? { documents: chunks.flat(), cachedAtMs: entry.cachedAtMs }
+    : null;
+}

@@ -1,0 +1,105 @@
+import type { AppErrorCode } from '../../lib/appError';
+import { readCachedList, writeCachedList } from './listCache';
+import type { ListObserver, ListSource, ListUpdate } from './listSources';
+
+const CACHE_WRITE_INTERVAL_MS = 2000;
+
+export interface LiveListState<Document> extends ListUpdate<Document> {
+  origin: 'none' | 'cache' | 'server';
+  /** When `documents` came from the server. */
+  cachedAtMs: number | null;
+  errorCode: AppErrorCode | null;
+}
+
+/** An external store for `useSyncExternalStore`, with one subscriber. It listens only while subscribed. */
+export interface LiveList<Document> {
+  subscribe: (onChange: () => void) => () => void;
+  getState: () => LiveListState<Document>;
+  loadMore: (pageSize: number) => void;
+  retry: () => void;
+}
+
+const INITIAL_STATE: LiveListState<never> = {
+  documents: [],
+  hasMore: false,
+  isLoadingMore: false,
+  origin: 'none',
+  cachedAtMs: null,
+  errorCode: null,
+};
+
+/** The list of a query that is switched off. */
+export const IDLE_LIST: LiveList<never> = {
+  subscribe: () => () => undefined,
+  getState: () => INITIAL_STATE,
+  loadMore: () => undefined,
+  retry: () => undefined,
+};
+
+/** Shows the cached list until the server answers, and mirrors server results under `cacheKey` unless it is null. */
+export function createLiveList<Document extends object>(
+  cacheKey: string | null,
+  openSource: (observer: ListObserver<Document>) => ListSource,
+): LiveList<Document> {
+  let state: LiveListState<Document> = INITIAL_STATE;
+  let source: ListSource | null = null;
+  let notify: (() => void) | null = null;
+  let cacheTimer: ReturnType<typeof setTimeout> | undefined;
+  let mirroredDocuments: Document[] | null = null;
+
+  function setState(changes: Partial<LiveListState<Document>>): void {
+    state = { ...state, ...changes };
+    notify?.();
+  }
+
+  function writeCache(): void {
+    const { documents, cachedAtMs, origin } = state;
+    if (cacheKey === null || origin !== 'server' || cachedAtMs === null || documents === mirroredDocuments)
+      return;
+    mirroredDocuments = documents;
+    void writeCachedList(cacheKey, { documents, cachedAtMs });
+    cacheTimer = setTimeout(() => {
+      cacheTimer = undefined;
+      writeCache();
+    }, CACHE_WRITE_INTERVAL_MS);
+  }
+
+  async function restoreCache(): Promise<void> {
+    const cachedList = cacheKey === null ? null : await readCachedList<Document>(cacheKey);
+    if (cachedList && state.origin === 'none') setState({ ...cachedList, origin: 'cache' });
+  }
+
+  function reopenSource(): void {
+    source?.close();
+    source = openSource({
+      onUpdate(update) {
+        setState({ ...update, origin: 'server', cachedAtMs: Date.now(), errorCode: null });
+        if (cacheTimer === undefined) writeCache();
+      },
+      onError: (error) => setState({ errorCode: error.code }),
+    });
+  }
+
+  return {
+    subscribe(onChange) {
+      notify = onChange;
+      reopenSource();
+      void restoreCache();
+      return () => {
+        // A pending write is dropped: the list may be closing because a sign-out has just cleared the cache.
+        clearTimeout(cacheTimer);
+        cacheTimer = undefined;
+        source?.close();
+        source = null;
+        notify = null;
+      };
+    },
+    getState: () => state,
+    loadMore: (pageSize) => source?.loadMore(pageSize),
+    retry() {
+      if (!source) return;
+      setState({ errorCode: null });
+      reopenSource();
+    },
+  };
+}

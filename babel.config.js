@@ -1,0 +1,2 @@
+// Read by Jest. Metro applies the same preset by default.
+module.exports = { presets: ['babel-preset-expo'] };
