@@ -72,3 +72,16 @@ export interface BuyerChatRequest {
   requestId: string;
   body: string;
 }
+
+/** `POST api/live/<broadcastId>/lease` joins or renews. `POST api/live/<broadcastId>/release` leaves. */
+export interface BuyerLeaseRequest {
+  /** Client-generated, unguessable, and the same for one viewer. */
+  viewerId: string;
+  /** From the viewer's last lease, or null. */
+  shardIndex: number | null;
+}
+
+export type BuyerLeaseResponse =
+  | { status: 'admitted'; shardIndex: number; playbackUrl: string }
+  | { status: 'full' }
+  | { status: 'not_live' };
