@@ -39,6 +39,8 @@ function parseKoreanNumber(numberText: string): number | null {
   if (!unit) return parseWholeNumber(numberText);
   const [symbol, multiplier] = unit;
   const [countText = '', remainderText = '', ...extraParts] = numberText.split(symbol);
+  // "1.5만5천" gives the thousands twice.
+  if (countText.includes('.') && remainderText !== '') return null;
   const unitTotal = multiplyUnitCount(countText, multiplier);
   const remainder = remainderText === '' ? 0 : parseKoreanNumber(remainderText);
   if (extraParts.length > 0 || unitTotal === null || remainder === null || remainder >= multiplier)

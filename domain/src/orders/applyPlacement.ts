@@ -122,7 +122,7 @@ export function applyPlacement(state: SalesState, request: PlacementRequest, now
   if (!hasValidAmounts(request)) return rejectPlacement('invalid_request');
   if (state.store.deletion_requested_at !== null) return rejectPlacement('store_closed');
   const buyer = state.members.get(request.memberId);
-  if (!buyer || buyer.erased_at !== null) return rejectPlacement('not_found');
+  if (!buyer || buyer.erased_at !== null) return rejectPlacement('unauthenticated');
   if (request.pointsToUse > Math.max(buyer.points, 0)) return rejectPlacement('insufficient_points');
   const reservation = reserveStock(state.products, request.lines);
   if (typeof reservation === 'string') return rejectPlacement(reservation);

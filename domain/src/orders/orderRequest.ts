@@ -50,7 +50,7 @@ export type OrderErrorCode =
   | 'payment_amount_mismatch'
   | 'no_refund_due';
 
-export type OrderRejectionCode = OrderErrorCode | 'not_found' | 'invalid_request';
+export type OrderRejectionCode = OrderErrorCode | 'not_found' | 'unauthenticated' | 'invalid_request';
 
 export type OrderResult =
   { order: Order; errorCode: null } | { order: Order | null; errorCode: OrderRejectionCode };

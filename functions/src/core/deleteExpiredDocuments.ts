@@ -5,11 +5,16 @@ import type { ServerContext } from './serverContext';
 
 const EXPIRING_COLLECTIONS: readonly CollectionName[] = [
   'alerts',
+  'channel_authorizations',
   'chat_messages',
   'outbox',
   'rate_limits',
   'request_receipts',
+  'sign_in_requests',
+  'social_replies',
+  'staff_invite_codes',
   'verification_codes',
+  'viewer_shards',
 ];
 
 const MAX_DELETIONS_PER_RUN = 5000;

@@ -38,15 +38,15 @@ function listAffectedIds(requests: readonly OrderRequest[], orders: ReadonlyMap<
   return ids;
 }
 
-/** Reads, and so locks, every document that `requests` can change, in at most three round trips. */
+/** Reads, and so locks, every document that `requests` can change, in at most four round trips. */
 export async function readSalesState(
   context: ServerContext,
   transaction: Transaction,
   storeId: string,
   requests: readonly OrderRequest[],
 ): Promise<{ state: SalesState; summary: OrderSummary }> {
-  const [store, storedSummary, orders] = await Promise.all([
-    getStore(context, storeId, transaction),
+  const store = await getStore(context, storeId, transaction);
+  const [storedSummary, orders] = await Promise.all([
     findDocument(context, 'order_summaries', storeId, transaction),
     findStoreDocuments(
       context,
