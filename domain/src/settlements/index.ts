@@ -1,9 +1,11 @@
 import type { EmptyObject } from '../common';
 import type { Settlement } from './settlement';
 
+export * from './buildStatement';
 export * from './calculateSettlement';
 export * from './salesBreakdown';
 export * from './settlement';
+export * from './statementText';
 
 export interface SettlementCollections {
   settlements: Settlement;

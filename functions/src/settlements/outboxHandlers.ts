@@ -1,3 +1,4 @@
 import type { OutboxHandler } from '../outbox/outboxHandler';
+import { sendStatementHandler } from './sendStatementHandler';
 
-export const settlementOutboxHandlers: OutboxHandler[] = [];
+export const settlementOutboxHandlers: OutboxHandler[] = [sendStatementHandler];
