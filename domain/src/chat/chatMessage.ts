@@ -1,3 +1,4 @@
+import { SOCIAL_CHAT_KINDS } from '../channels';
 import { countCharacters, DAY_MS, normalizeText, type StoreDocument } from '../common';
 import type { ReplyDeliveries, ReplyTarget } from './chatReply';
 
@@ -5,8 +6,7 @@ export const MAX_CHAT_MESSAGE_LENGTH = 200;
 /** The platforms allow 30 days. The last day is the margin for the deletion job. */
 export const SOCIAL_CHAT_RETENTION_MS = 29 * DAY_MS;
 
-export const SOCIAL_CHAT_SOURCES = ['video_a', 'video_b'] as const;
-export const CHAT_SOURCES = ['store', ...SOCIAL_CHAT_SOURCES] as const;
+export const CHAT_SOURCES = ['store', ...SOCIAL_CHAT_KINDS] as const;
 export type ChatSource = (typeof CHAT_SOURCES)[number];
 
 /** One of the console's filtered views of a broadcast's chat. */

@@ -1,12 +1,10 @@
-import { getChannelId } from '../channels';
+import { getChannelId, SOCIAL_CHAT_KINDS, type SocialChatKind } from '../channels';
 import { SECOND_MS } from '../common';
-import { SOCIAL_CHAT_SOURCES, type ChatMessage, type ChatSource } from './chatMessage';
+import type { ChatMessage, ChatSource } from './chatMessage';
 
 /** How long after the seller's tap a reply may still start sending. */
 export const REPLY_LIFETIME_MS = 60 * SECOND_MS;
 export const MAX_REPLY_TEMPLATES = 20;
-
-type SocialSource = Exclude<ChatSource, 'store'>;
 
 export interface ReplyTarget {
   message_id: string;
@@ -27,7 +25,7 @@ export type ReplyDeliveries = Partial<Record<ChatSource, ReplyDelivery>>;
 export interface SocialReplyPayload {
   broadcastId: string;
   messageId: string;
-  source: SocialSource;
+  source: SocialChatKind;
   body: string;
   replyTo: { externalId: string; authorName: string } | null;
   /** No send starts after this time. */
@@ -40,10 +38,10 @@ export function getReplyMessageId(broadcastId: string, replyId: string): string 
 }
 
 /** The social platforms among a broadcast's `target_channel_ids` that carry chat. */
-export function getSocialChatSources(storeId: string, targetChannelIds: readonly string[]): SocialSource[] {
-  return SOCIAL_CHAT_SOURCES.filter((source) => targetChannelIds.includes(getChannelId(storeId, source)));
+export function getSocialChatSources(storeId: string, targetChannelIds: readonly string[]): SocialChatKind[] {
+  return SOCIAL_CHAT_KINDS.filter((source) => targetChannelIds.includes(getChannelId(storeId, source)));
 }
 
-export function getFailedDestinations(message: Pick<ChatMessage, 'deliveries'>): SocialSource[] {
-  return SOCIAL_CHAT_SOURCES.filter((source) => message.deliveries[source]?.status === 'failed');
+export function getFailedDestinations(message: Pick<ChatMessage, 'deliveries'>): SocialChatKind[] {
+  return SOCIAL_CHAT_KINDS.filter((source) => message.deliveries[source]?.status === 'failed');
 }

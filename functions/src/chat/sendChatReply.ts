@@ -7,7 +7,7 @@ import {
   type ChatFilter,
   type ChatMessage,
   type ReplyDeliveries,
-  type SocialReplyPayload,
+  type SocialChatKind,
 } from '@dangol/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import { findDocument, getCollection, getStoreDocument, setDocument } from '../core/documents';
@@ -20,7 +20,6 @@ import { createOrderKey } from './orderKey';
 import { requireChatBody } from './requireChatBody';
 
 type ReplyInput = ChatActions['sendChatReply']['input'];
-type SocialSource = SocialReplyPayload['source'];
 
 async function findReplyTarget(
   context: ServerContext,
@@ -38,7 +37,7 @@ async function findReplyTarget(
 }
 
 /** Every reply reaches the store. A reply to one message also reaches only that message's platform. */
-function getSocialDestinations(broadcast: Broadcast, target: ChatMessage | null): SocialSource[] {
+function getSocialDestinations(broadcast: Broadcast, target: ChatMessage | null): SocialChatKind[] {
   if (target === null) return getSocialChatSources(broadcast.store_id, broadcast.target_channel_ids);
   return target.source === 'store' ? [] : [target.source];
 }
@@ -47,7 +46,7 @@ function buildReply(
   caller: StaffCaller,
   input: ReplyInput,
   target: ChatMessage | null,
-  socialDestinations: readonly SocialSource[],
+  socialDestinations: readonly SocialChatKind[],
   nowMs: number,
 ): ChatMessage {
   const messageId = getReplyMessageId(input.broadcastId, input.replyId);
