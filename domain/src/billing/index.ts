@@ -23,3 +23,5 @@ export interface BillingActions {
 }
 
 export type BillingErrorCode = 'store_deletion_requested';
+
+export * from './billingStatus';

@@ -9,5 +9,15 @@ export interface PlanPrice {
   monthlyKrw: number;
 }
 
+export const PLAN_TIERS: readonly PlanTier[] = ['trial', ...PAID_PLAN_TIERS];
+
+const NEAR_CAP_RATIO = 0.9;
+
+/** Returns the next tier up when `peakViewers` has come near the cap of `currentTier`, otherwise null. */
+export function getSuggestedTier(currentTier: PlanTier, peakViewers: number): PaidPlanTier | null {
+  if (peakViewers < VIEWER_CAPS[currentTier] * NEAR_CAP_RATIO) return null;
+  return PAID_PLAN_TIERS.find((tier) => VIEWER_CAPS[tier] > VIEWER_CAPS[currentTier]) ?? null;
+}
+
 /** The deep link that closes the billing provider's page. */
-export const PLAN_CHECKOUT_RETURN_URL = 'dangol://plans';
+export const PLAN_CHECKOUT_RETURN_URL = 'dangol://auth-return';

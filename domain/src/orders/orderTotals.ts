@@ -1,4 +1,4 @@
-import { getSeoulDateKey, type StoreDocument } from '../common';
+import { DAY_MS, getSeoulDateKey, type StoreDocument } from '../common';
 import type { Order, OrderState } from './order';
 
 const FIRST_ORDER_NUMBER = 1001;
@@ -29,6 +29,19 @@ export function createEmptyOrderSummary(storeId: string): OrderSummary {
 
 export function getDailySalesId(storeId: string, dateKey: string): string {
   return `${storeId}_${dateKey}`;
+}
+
+/** Returns the revenue of `dayCount` consecutive dates from `firstDayMs`, with 0 for a date without sales. */
+export function listDailyRevenues(
+  dailySales: readonly DailySales[],
+  firstDayMs: number,
+  dayCount: number,
+): number[] {
+  const revenuesByDate = new Map(dailySales.map((sales) => [sales.date_key, sales.revenue_krw]));
+  return Array.from(
+    { length: dayCount },
+    (_, dayIndex) => revenuesByDate.get(getSeoulDateKey(firstDayMs + dayIndex * DAY_MS)) ?? 0,
+  );
 }
 
 /** An order before and after a transaction. `before` is undefined for a new order. */

@@ -1,3 +1,4 @@
+import { APP_URL_PREFIX } from '../core/publicUrls';
 import type { Configuration } from './configuration';
 import { createSystemDnsResolver } from './dns/dnsResolver';
 import { createHttpGateway } from './gateway/httpGateway';
@@ -14,6 +15,7 @@ export function createServerAdapters(configuration: Configuration): ServerAdapte
       hashKey: configuration.HASH_KEY,
       ingestSecret: configuration.INGEST_SECRET,
       gatewaySecret: configuration.GATEWAY_SECRET,
+      appBaseUrl: APP_URL_PREFIX,
       ingestUrl: configuration.INGEST_URL,
       webhookUrl: configuration.WEBHOOK_URL,
       storefrontUrl: configuration.STOREFRONT_URL,

@@ -15,6 +15,8 @@ export interface ServerSettings {
   hashKey: string;
   ingestSecret: string;
   gatewaySecret: string;
+  /** What replaces `dangol://` when the server sends a browser back to the app. */
+  appBaseUrl: string;
   /** The RTMP server address that sellers enter in their encoder. */
   ingestUrl: string;
   /** The public address of `handleWebhook`. */

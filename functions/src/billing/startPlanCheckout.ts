@@ -1,5 +1,6 @@
 import { PLAN_CHECKOUT_RETURN_URL, type BillingActions } from '@dangol/domain';
 import { getStore } from '../core/documents';
+import { getAppUrl } from '../core/publicUrls';
 import { RequestError } from '../core/requestError';
 import type { StaffCaller } from '../core/sellerAction';
 import type { ServerContext } from '../core/serverContext';
@@ -18,6 +19,6 @@ export async function startPlanCheckout(
       `Checkout refused while deletion is requested: storeId=${store.id}`,
     );
   }
-  const checkout = { storeId: store.id, tier, returnUrl: PLAN_CHECKOUT_RETURN_URL };
+  const checkout = { storeId: store.id, tier, returnUrl: getAppUrl(context, PLAN_CHECKOUT_RETURN_URL) };
   return { checkoutUrl: await context.billingProvider.createCheckoutUrl(checkout, caller.idempotencyKey) };
 }

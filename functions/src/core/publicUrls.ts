@@ -14,3 +14,10 @@ export function getStoreUrl({ settings }: SettingsContext, store: StoreAddress):
 export function getBroadcastUrl(context: SettingsContext, store: StoreAddress, broadcastId: string): string {
   return `${getStoreUrl(context, store)}/live/${broadcastId}`;
 }
+
+export const APP_URL_PREFIX = 'dangol://';
+
+/** Returns where to redirect a browser so that the app receives `deepLink`. */
+export function getAppUrl({ settings }: SettingsContext, deepLink: string): string {
+  return settings.appBaseUrl + deepLink.slice(APP_URL_PREFIX.length);
+}

@@ -1,5 +1,45 @@
 import type { ErrorMessages } from '../errorMessages';
 
 export const plans = {
-  errors: {} satisfies ErrorMessages,
+  title: 'Plan',
+  subtitle: 'Pay for viewers, never for sales',
+  currentPlan: 'Current plan',
+  tierNames: { trial: 'Free trial', basic: 'Basic', pro: 'Pro', max: 'Max' },
+  billingStates: {
+    trial: 'Trial',
+    active: 'Active',
+    past_due: 'Payment failed',
+    cancelled: 'Not renewing',
+    ended: 'Ended',
+  },
+  billingDates: {
+    trial: (date: string): string => `Free until ${date}`,
+    active: (date: string): string => `Renews on ${date}`,
+    past_due: (date: string): string => `Pay by ${date} to keep going live`,
+    cancelled: (date: string): string => `Ends on ${date}`,
+    ended: (date: string): string => `Ended on ${date}. Choose a plan to go live.`,
+  },
+  recentPeak: 'Recent peak',
+  peakOfCap: (peak: string, cap: string): string => `${peak} of ${cap} viewers`,
+  choosePlan: 'Choose a plan',
+  viewerCap: (cap: string): string => `Up to ${cap} viewers at once`,
+  perMonth: 'a month',
+  trialPrice: 'Free',
+  trialDuration: '15 days',
+  current: 'Current',
+  suggested: 'Suggested',
+  noCommission: '0% commission on every plan',
+  capExplanation: 'Only viewers on your store count. YouTube, Facebook and Instagram viewers are unlimited.',
+  pricesFailed: "Couldn't load prices",
+  continueWith: (tierName: string): string => `Continue with ${tierName}`,
+  planStarted: (tierName: string): string => `You're on ${tierName} now`,
+  stopRenewal: 'Stop renewal',
+  keepPlan: 'Keep plan',
+  stopRenewalTitle: 'Stop renewing your plan?',
+  stopRenewalMessage: (date: string): string =>
+    `You can go live until ${date}. After that, your products and orders stay, but broadcasts pause.`,
+  renewalStopped: 'Your plan will not renew',
+  errors: {
+    store_deletion_requested: 'Cancel the deletion request in Settings first.',
+  } satisfies ErrorMessages,
 };

@@ -1,5 +1,45 @@
 import type { plans as english } from '../en/plans';
 
 export const plans: typeof english = {
-  errors: {},
+  title: '요금제',
+  subtitle: '판매 수수료 없이, 시청자 수만큼만',
+  currentPlan: '현재 요금제',
+  tierNames: { trial: '무료 체험', basic: '베이직', pro: '프로', max: '맥스' },
+  billingStates: {
+    trial: '체험 중',
+    active: '이용 중',
+    past_due: '결제 실패',
+    cancelled: '해지 예정',
+    ended: '만료',
+  },
+  billingDates: {
+    trial: (date) => `${date}까지 무료`,
+    active: (date) => `다음 결제일 ${date}`,
+    past_due: (date) => `${date}까지 결제하면 계속 방송할 수 있어요`,
+    cancelled: (date) => `${date} 종료 예정`,
+    ended: (date) => `${date}에 만료됐어요. 방송하려면 요금제를 선택해 주세요.`,
+  },
+  recentPeak: '최근 최고 동시 시청자',
+  peakOfCap: (peak, cap) => `${peak} / ${cap}명`,
+  choosePlan: '요금제 선택',
+  viewerCap: (cap) => `동시 시청 최대 ${cap}명`,
+  perMonth: '매월',
+  trialPrice: '무료',
+  trialDuration: '15일간',
+  current: '이용 중',
+  suggested: '추천',
+  noCommission: '모든 요금제 판매 수수료 0%',
+  capExplanation: '내 스토어 시청자만 계산해요. 유튜브, 페이스북, 인스타그램 시청자는 제한이 없어요.',
+  pricesFailed: '가격을 불러오지 못했어요',
+  continueWith: (tierName) => `${tierName} 요금제 결제하기`,
+  planStarted: (tierName) => `${tierName} 요금제가 시작됐어요`,
+  stopRenewal: '자동 결제 해지',
+  keepPlan: '계속 이용',
+  stopRenewalTitle: '자동 결제를 해지할까요?',
+  stopRenewalMessage: (date) =>
+    `${date}까지 방송할 수 있어요. 그 뒤에는 방송만 중지되고 상품과 주문은 그대로 남아요.`,
+  renewalStopped: '자동 결제를 해지했어요',
+  errors: {
+    store_deletion_requested: '설정에서 스토어 삭제 요청을 먼저 취소해 주세요.',
+  },
 };

@@ -1,0 +1,51 @@
+import { getStoreStatus, getTrialDaysLeft } from '@dangol/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useIsOwner, useStore } from '../../hooks/useSession';
+import { useStrings } from '../../hooks/useStrings';
+import { Banner } from '../common';
+
+/** The trial countdown, or the reason why the store cannot go live. A paying store has no banner. */
+export function StoreStatusBanner({ nowMs }: { nowMs: number }): ReactElement | null {
+  const strings = useStrings().home;
+  const navigation = useNavigation();
+  const store = useStore();
+  const isOwner = useIsOwner();
+  const plansAction = isOwner
+    ? { label: strings.seePlans, onPress: () => navigation.navigate('Plans') }
+    : undefined;
+
+  switch (getStoreStatus(store, nowMs)) {
+    case 'active':
+      return null;
+    case 'trial':
+      return (
+        <Banner
+          tone="accent"
+          icon="time-outline"
+          message={`${strings.freeTrial} · ${strings.daysLeft(getTrialDaysLeft(store.trial_ends_at, nowMs))}`}
+          action={plansAction}
+        />
+      );
+    case 'suspended':
+      return (
+        <Banner
+          tone="danger"
+          title={store.paid_until === null ? strings.trialEnded : strings.planEnded}
+          message={isOwner ? strings.suspendedForOwner : strings.suspendedForStaff}
+          action={plansAction}
+        />
+      );
+    case 'deleted_requested':
+      return (
+        <Banner
+          tone="danger"
+          title={strings.deletionRequested}
+          message={strings.deletionRequestedMessage}
+          action={
+            isOwner ? { label: strings.review, onPress: () => navigation.navigate('DeleteStore') } : undefined
+          }
+        />
+      );
+  }
+}
