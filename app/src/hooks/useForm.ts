@@ -15,7 +15,7 @@ interface FormOptions<Values, Code extends string> {
   /** Read on mount, so mount the form after its data has loaded. */
   initialValues: Values;
   /** A domain validator that returns an error code for each invalid field. */
-  validate: (values: Values) => FieldMap<Values, Code>;
+  validate: (values: Values) => FieldMap<Values, Code | null>;
   messages: Record<NoInfer<Code>, string>;
   /** A rejection keeps the values and is shown as `submitError`. */
   onSubmit: (values: Values) => Promise<unknown>;
@@ -57,9 +57,9 @@ export function useForm<Values extends object, Code extends string>({
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [serverErrorCode, setServerErrorCode] = useState<AppErrorCode | null>(null);
 
-  const invalidFields = (Object.entries(validate(values)) as [keyof Values, Code | undefined][]).flatMap(
-    ([name, code]) => (code ? [[name, messages[code]] as const] : []),
-  );
+  const invalidFields = (
+    Object.entries(validate(values)) as [keyof Values, Code | null | undefined][]
+  ).flatMap(([name, code]) => (code ? [[name, messages[code]] as const] : []));
   const serverMessage = serverErrorCode && getErrorMessage(strings, serverErrorCode);
   const serverErrorField = serverErrorCode && errorFields?.[serverErrorCode];
   const shownErrors = [

@@ -1,4 +1,3 @@
-import { openAuthSessionAsync } from 'expo-web-browser';
 import { showToast } from '../../../app/src/components/common';
 import type {
   DeviceServices,
@@ -9,6 +8,8 @@ import type {
   UploadOptions,
 } from '../../../app/src/services/device/deviceServices';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+
+const POPUP_POLL_INTERVAL_MS = 500;
 
 /** Set this sessionStorage key to see what the app does when the camera or photo permission is denied. */
 const DENY_MEDIA_PERMISSION_KEY = 'dangol-dev:deny-media-permission';
@@ -60,22 +61,48 @@ async function putFile(
   });
 }
 
-async function downloadFile({ fileName, contentType, contentBase64 }: SharedFile): Promise<void> {
-  const bytes = Uint8Array.from(atob(contentBase64), (character) => character.charCodeAt(0));
-  const href = URL.createObjectURL(new Blob([bytes], { type: contentType }));
+async function downloadFile({ fileName, contentType, ...content }: SharedFile): Promise<void> {
+  const parts: BlobPart[] = [];
+  if ('contentBase64' in content)
+    parts.push(Uint8Array.from(atob(content.contentBase64), (character) => character.charCodeAt(0)));
+  else for await (const chunk of content.textChunks) parts.push(chunk);
+  const href = URL.createObjectURL(new Blob(parts, { type: contentType }));
   Object.assign(document.createElement('a'), { href, download: fileName }).click();
+}
+
+/** A browser cannot follow the app's scheme, so the dev backend's last page posts the return URL to its opener. */
+function openAuthSession(url: string): Promise<string | null> {
+  const popup = window.open(url, '_blank', 'popup,width=430,height=760');
+  return new Promise((resolve) => {
+    const listeners = new AbortController();
+    let wasClosed = false;
+    // Waits one more interval after the pop-up closes, because its message may still be queued.
+    const closeTimer = setInterval(() => {
+      if (wasClosed) finishSession(null);
+      wasClosed = popup?.closed ?? true;
+    }, POPUP_POLL_INTERVAL_MS);
+
+    function finishSession(returnUrl: string | null): void {
+      clearInterval(closeTimer);
+      listeners.abort();
+      resolve(returnUrl);
+    }
+
+    window.addEventListener(
+      'message',
+      (event: MessageEvent<{ appReturnUrl?: string } | null>) => {
+        if (event.data?.appReturnUrl) finishSession(event.data.appReturnUrl);
+      },
+      { signal: listeners.signal },
+    );
+  });
 }
 
 /** Stand-ins for the phone's facilities. */
 export function createBrowserServices(): DeviceServices {
-  const authReturnUrl = `${window.location.origin}/auth-return`;
   return {
     getLaunchUrl: () => window.location.href,
-    authReturnUrl,
-    async openAuthSession(url) {
-      const result = await openAuthSessionAsync(url, authReturnUrl);
-      return result.type === 'success' ? result.url : null;
-    },
+    openAuthSession,
     async openUrl(url) {
       window.open(url, '_blank', 'noopener');
     },

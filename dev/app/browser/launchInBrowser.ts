@@ -1,5 +1,4 @@
 import { LANGUAGES } from '@dangol/domain';
-import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { browserLocalPersistence, signInWithCustomToken } from 'firebase/auth';
 import { createAppServices, type AppServices } from '../../../app/src/services/appServices';
 import { writeLanguageOverride } from '../../../app/src/services/deviceStorage';
@@ -27,15 +26,9 @@ function getBackendUrl(): string | undefined {
 
 /**
  * The browser preview's services. `?backend=<url>` selects the backend, `?token=<custom token>` signs in
- * and `?language=ko` sets the language. Resolves with null in the pop-up that ends a sign-in flow.
+ * and `?language=ko` sets the language.
  */
-export async function launchInBrowser(): Promise<AppServices | null> {
-  const browserServices = createBrowserServices();
-  if (window.location.href.startsWith(browserServices.authReturnUrl)) {
-    maybeCompleteAuthSession();
-    return null;
-  }
-
+export async function launchInBrowser(): Promise<AppServices> {
   const [config] = await Promise.all([fetchDevAppConfig(getBackendUrl()), preparePage()]);
   const clients = createEmulatorClients(config, browserLocalPersistence);
 
@@ -51,5 +44,5 @@ export async function launchInBrowser(): Promise<AppServices | null> {
     if (initialPath && window.location.pathname === '/')
       window.history.replaceState(null, '', `/${initialPath}`);
   }
-  return createAppServices(clients, browserServices);
+  return createAppServices(clients, createBrowserServices());
 }

@@ -1,5 +1,14 @@
 import type { ErrorMessages } from '../errorMessages';
 
 export const more = {
+  subtitle: 'Customers, marketing and settings',
+  growSection: 'Grow your store',
+  manageSection: 'Manage',
+  customers: { title: 'Customers', subtitle: 'Members, orders and points' },
+  marketing: { title: 'Marketing', subtitle: 'Clips, invite points and your main page' },
+  channels: { title: 'Channels', subtitle: 'YouTube, Facebook, Instagram and messenger' },
+  plans: { title: 'Plan', subtitle: 'Viewer cap and billing. No commission' },
+  ownerSettings: { title: 'Settings', subtitle: 'Branding, payments, staff and data' },
+  staffSettings: { title: 'Settings', subtitle: 'Language and your account' },
   errors: {} satisfies ErrorMessages,
 };

@@ -23,11 +23,10 @@ export interface UploadOptions {
   signal?: AbortSignal;
 }
 
-export interface SharedFile {
-  fileName: string;
-  contentType: string;
-  contentBase64: string;
-}
+/** `textChunks` are written one at a time, so a large export is never in memory as a whole. */
+export type SharedFile = { fileName: string; contentType: string } & (
+  { contentBase64: string } | { textChunks: AsyncIterable<string> }
+);
 
 export interface DateTimePickerProps {
   title: string;
@@ -41,10 +40,8 @@ export interface DateTimePickerProps {
 export interface DeviceServices {
   /** The deep link that opened the app, if any. */
   getLaunchUrl: () => string | null;
-  /** The URL on which a sign-in or channel connection flow returns to the app. */
-  authReturnUrl: string;
-  /** Resolves with the URL that the flow returned to, or null if the seller closed the browser. */
-  openAuthSession: (url: string) => Promise<string | null>;
+  /** Resolves with the `dangol://` URL that ended the flow, or null if the seller closed the browser. */
+  openAuthSession: (url: string, returnUrl: string) => Promise<string | null>;
   openUrl: (url: string) => Promise<void>;
   openSystemSettings: () => Promise<void>;
   shareText: (text: string) => Promise<void>;

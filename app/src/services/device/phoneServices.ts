@@ -17,23 +17,22 @@ function deleteExportedFiles(): void {
   if (directory.exists) directory.delete();
 }
 
-async function shareFile({ fileName, contentType, contentBase64 }: SharedFile): Promise<void> {
+async function shareFile({ fileName, contentType, ...content }: SharedFile): Promise<void> {
   // Exports hold personal data. The receiving app may read the file after the sheet closes,
   // so each one is deleted by the next export or by sign-out.
   deleteExportedFiles();
   const file = new File(getExportDirectory(), fileName);
   file.create({ intermediates: true });
-  file.write(contentBase64, { encoding: 'base64' });
+  if ('contentBase64' in content) file.write(content.contentBase64, { encoding: 'base64' });
+  else for await (const chunk of content.textChunks) file.write(chunk, { append: true });
   await Sharing.shareAsync(file.uri, { mimeType: contentType, dialogTitle: fileName });
 }
 
 export function createPhoneServices(): DeviceServices {
-  const authReturnUrl = Linking.createURL('auth-return');
   return {
     getLaunchUrl: Linking.getLinkingURL,
-    authReturnUrl,
-    async openAuthSession(url) {
-      const result = await WebBrowser.openAuthSessionAsync(url, authReturnUrl);
+    async openAuthSession(url, returnUrl) {
+      const result = await WebBrowser.openAuthSessionAsync(url, returnUrl);
       return result.type === 'success' ? result.url : null;
     },
     async openUrl(url) {
