@@ -3,6 +3,8 @@ import { MINUTE_MS, SECOND_MS, type EmptyObject, type Language } from '../common
 export const IDENTITY_PROVIDER_NAMES = ['google', 'apple'] as const;
 export type IdentityProviderName = (typeof IDENTITY_PROVIDER_NAMES)[number];
 
+export const SIGN_IN_RETURN_URL = 'dangol://sign-in';
+
 /** How long a sign-in may run before the app offers a retry. */
 export const SIGN_IN_RETRY_DELAY_MS = 15 * SECOND_MS;
 export const AUTHORIZATION_LIFETIME_MS = 10 * MINUTE_MS;

@@ -1,3 +1,4 @@
 import type { ScheduledJob } from '../core/scheduledJob';
+import { purgeDueStores } from './purgeStores';
 
-export const storeJobs: ScheduledJob[] = [];
+export const storeJobs: ScheduledJob[] = [purgeDueStores];
