@@ -34,6 +34,7 @@ function restrictImports(files, patterns) {
 export default defineConfig(
   globalIgnores([
     '**/dist/',
+    'functions/dist-dev/',
     '**/.expo/',
     '**/.cache/',
     'functions/src/storefront/public/',

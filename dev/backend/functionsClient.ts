@@ -85,15 +85,19 @@ export function createFunctionsClient(functionsUrl: string, auth: Auth, clock: C
     return idToken;
   }
 
+  function getIdToken(user: FixtureUser): Promise<string> {
+    const idToken = idTokensByUserId.get(user.userId) ?? signIn(user);
+    idTokensByUserId.set(user.userId, idToken);
+    return idToken;
+  }
+
   return {
     createSignInToken,
     async callAction(user, action, input, requestId = randomUUID()) {
-      const idToken = idTokensByUserId.get(user.userId) ?? signIn(user);
-      idTokensByUserId.set(user.userId, idToken);
       const { result } = await postJson<{ result: SellerResponse<SellerActionOutput<typeof action>> }>(
         `${functionsUrl}/handleSellerRequest`,
         { data: { action, storeId: user.storeId, requestId, input } },
-        { authorization: `Bearer ${await idToken}` },
+        { authorization: `Bearer ${await getIdToken(user)}` },
       );
       return result.output;
     },

@@ -1,6 +1,6 @@
 import { cpSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { build } from 'esbuild';
+import { build, context, type BuildOptions } from 'esbuild';
 import { REPOSITORY_ROOT } from '../repositoryRoot';
 import { buildStorefrontAssets } from './buildStorefrontAssets';
 
@@ -17,7 +17,7 @@ export const PRODUCTION_FUNCTIONS: FunctionsTarget = {
 // Inside functions/, so that the bundle resolves that workspace's node_modules.
 export const DEV_FUNCTIONS: FunctionsTarget = {
   entryPath: 'dev/functions/index.ts',
-  outputDirectory: 'functions/.cache/dev-bundle',
+  outputDirectory: 'functions/dist-dev',
 };
 
 function readJson<Content>(path: string): Content {
@@ -39,25 +39,34 @@ function getLockedDependencies(): Record<string, string> {
   return lockedDependencies;
 }
 
-/**
- * Writes a directory that Cloud Functions can install by itself. It cannot resolve workspace packages,
- * so those are bundled, and npm packages stay external.
- */
-export async function buildFunctions({ entryPath, outputDirectory }: FunctionsTarget): Promise<void> {
-  const outputPath = join(REPOSITORY_ROOT, outputDirectory);
-  const dependencies = getLockedDependencies();
-  rmSync(outputPath, { recursive: true, force: true });
-  mkdirSync(outputPath, { recursive: true });
-  await build({
+function getBuildOptions({ entryPath, outputDirectory }: FunctionsTarget): BuildOptions {
+  return {
     absWorkingDir: REPOSITORY_ROOT,
     entryPoints: [entryPath],
-    outfile: join(outputPath, 'index.js'),
+    outfile: join(outputDirectory, 'index.js'),
     bundle: true,
     platform: 'node',
     target: 'node20',
     sourcemap: true,
-    external: Object.keys(dependencies),
-  });
+    external: Object.keys(getLockedDependencies()),
+  };
+}
+
+/** Rebuilds the bundle when a source file changes. The Functions emulator then reloads it. */
+export async function watchFunctions(target: FunctionsTarget): Promise<void> {
+  await (await context(getBuildOptions(target))).watch();
+}
+
+/**
+ * Writes a directory that Cloud Functions can install by itself. It cannot resolve workspace packages,
+ * so those are bundled, and npm packages stay external.
+ */
+export async function buildFunctions(target: FunctionsTarget): Promise<void> {
+  const outputPath = join(REPOSITORY_ROOT, target.outputDirectory);
+  const dependencies = getLockedDependencies();
+  rmSync(outputPath, { recursive: true, force: true });
+  mkdirSync(outputPath, { recursive: true });
+  await build(getBuildOptions(target));
   await buildStorefrontAssets();
   cpSync(join(REPOSITORY_ROOT, 'functions/src/storefront/public'), join(outputPath, 'public'), {
     recursive: true,

@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { findExecutable } from '../process/findExecutable';
+import { UsageError } from '../process/runMain';
 
 const MINIMUM_NODE_VERSION = '20.19.4';
 
@@ -35,5 +36,5 @@ export function assertPrerequisites(): void {
     nodeVersion: process.versions.node,
     searchPath: process.env.PATH,
   });
-  if (hints.length > 0) throw new Error(['Missing prerequisites:', ...hints].join('\n- '));
+  if (hints.length > 0) throw new UsageError(['Missing prerequisites:', ...hints].join('\n- '));
 }

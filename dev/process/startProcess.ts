@@ -26,6 +26,12 @@ export interface RunningProcess {
   hasExited: () => boolean;
 }
 
+const stopFunctions = new Set<() => Promise<void>>();
+
+export async function stopAllProcesses(): Promise<void> {
+  await Promise.all([...stopFunctions].map((stop) => stop()));
+}
+
 /** Starts a long-running child process and resolves once it is ready. It never outlives this process. */
 export async function startProcess(options: ProcessOptions): Promise<RunningProcess> {
   const { command, args, cwd, env, logPath, isReady } = options;
@@ -41,13 +47,18 @@ export async function startProcess(options: ProcessOptions): Promise<RunningProc
   });
   closeSync(logDescriptor);
 
-  const interrupt = (): void => void child.kill('SIGINT');
+  function interrupt(): void {
+    if (!child.killed) child.kill('SIGINT');
+  }
+
+  stopFunctions.add(stop);
   process.once('exit', interrupt);
   let hasExited = false;
   const exit = new Promise<void>((resolve) =>
     child.once('exit', resolve).once('error', () => resolve()),
   ).then(() => {
     hasExited = true;
+    stopFunctions.delete(stop);
     process.off('exit', interrupt);
   });
 

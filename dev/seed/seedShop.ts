@@ -16,6 +16,7 @@ import type { SeedContext } from './seedContext';
 import { seedClips } from './seedMarketing';
 import { seedProducts, type SeededProducts } from './seedProducts';
 import { seedSales, type SeededSales } from './seedSales';
+import { seedSettlements } from './seedSettlements';
 import { seedSupplierItems } from './seedSupplierItems';
 
 interface SeedOptions {
@@ -94,6 +95,7 @@ export async function seedShop(
     seedBroadcasts(seed, products, [getChannelId(store.id, 'store')]),
   ]);
   const sales = seedSales(seed, store, products, Object.values(broadcasts));
+  seedSettlements(seed, store, Object.values(broadcasts), sales.orders);
   await seed.batch.commit();
   return {
     ...storeFixture,

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 import {
   INGEST_HEARTBEAT_INTERVAL_MS,
   type Broadcast,
@@ -11,6 +10,7 @@ import {
 } from '@dangol/domain';
 import { getStreamSecret } from '../../functions/src/broadcasts/streamKey';
 import type { DevEnvironment } from '../backend/startBackend';
+import { startLoop } from '../process/startLoop';
 import { readSampleVideo, renderPicture } from '../seed/pictures';
 import { NEXT_BROADCAST_PICTURE } from '../seed/seedBroadcasts';
 
@@ -42,7 +42,6 @@ export function createStreamTestSender(
 ): StreamTestSender {
   const thumbnailDataUri = `data:image/png;base64,${renderPicture(NEXT_BROADCAST_PICTURE, 'thumbnail').toString('base64')}`;
   const recordedBroadcastIds = new Set(knownBroadcastIds);
-  const stopController = new AbortController();
   let connection: EncoderConnection | null = null;
   let latestHeartbeat: Promise<unknown> = Promise.resolve();
 
@@ -83,17 +82,6 @@ export function createStreamTestSender(
     for (const job of replayJobs) await saveReplay(job);
   }
 
-  async function runUntilStopped(): Promise<void> {
-    const { signal } = stopController;
-    while (await sleep(INGEST_HEARTBEAT_INTERVAL_MS, true, { signal }).catch(() => false)) {
-      await sendPeriodicEvents().catch((error: unknown) =>
-        console.warn(`Stream test sender will retry: ${String(error)}`),
-      );
-    }
-  }
-
-  const eventLoop = runUntilStopped();
-
   return {
     async startEncoder(broadcast) {
       const broadcastId = broadcast.id;
@@ -114,9 +102,6 @@ export function createStreamTestSender(
       await sendEvent('stream_stopped', { broadcastId, sourceId });
     },
     isEncoderRunning: () => connection !== null,
-    async stop() {
-      stopController.abort();
-      await eventLoop;
-    },
+    stop: startLoop('Stream test sender', () => INGEST_HEARTBEAT_INTERVAL_MS, sendPeriodicEvents),
   };
 }
