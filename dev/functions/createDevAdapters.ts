@@ -32,8 +32,11 @@ export function createDevAdapters({ fakeServicesUrl, smtpUrl, functionsUrl }: De
     S3_SECRET_ACCESS_KEY: 'dangol-dev',
     MEDIA_BASE_URL: `${fakeServicesUrl}/media/${FAKE_MEDIA_BUCKET}`,
   });
+  const adapters = createServerAdapters(configuration);
   return {
-    ...createServerAdapters(configuration),
+    ...adapters,
+    // A browser cannot open dangol://, so redirects to the app go through a page that hands them over.
+    settings: { ...adapters.settings, appBaseUrl: `${fakeServicesUrl}/identity/app/` },
     socialPlatforms: createDevSocialPlatforms(`${fakeServicesUrl}/social`),
     identityProviders: createDevIdentityProviders(`${fakeServicesUrl}/identity`),
     dnsResolver: createDevDnsResolver(`${fakeServicesUrl}/dns`),
