@@ -69,5 +69,6 @@ export type ChannelErrorCode =
   | 'account_mismatch'
   | 'quota_exceeded'
   | 'channel_in_use'
+  | 'instagram_not_connected'
   | 'messenger_not_owned'
   | 'messenger_taken';

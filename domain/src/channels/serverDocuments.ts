@@ -25,8 +25,7 @@ export type MessengerClaim = StoreDocument;
 
 /** Where the ingest host forwards a broadcast. Its id is the broadcast id. */
 export interface Simulcast extends StoreDocument {
-  destination_urls_enc: Partial<Record<VideoChannelKind, string>>;
-  instagram_saved_at?: number;
+  destinations: Partial<Record<VideoChannelKind, { url_enc: string; saved_at: number }>>;
 }
 
 /** The ids that a platform gave its copy of a broadcast. */
@@ -51,6 +50,5 @@ export interface ChatRelayLease extends StoreDocument {
 
 /** Marks a reply as sent by the console, so that the relay skips the platform's copy of it. */
 export interface SocialReply extends StoreDocument {
-  chat_message_id: string;
   expires_at: number;
 }

@@ -7,8 +7,9 @@ import {
   type SimulcastDestination,
   type VideoChannelKind,
 } from '@dangol/domain';
-import { findDocument, setDocument, type DocumentWriter } from '../core/documents';
-import { decryptText } from '../core/encryption';
+import type { Transaction } from 'firebase-admin/firestore';
+import { findDocument, getCollection, setDocument, type DocumentWriter } from '../core/documents';
+import { decryptText, encryptText } from '../core/encryption';
 import type { ServerContext } from '../core/serverContext';
 import { enqueueOutboxMessage } from '../outbox/enqueueOutboxMessage';
 import { endSimulcastHandler } from './endSimulcastHandler';
@@ -69,6 +70,22 @@ export function enqueueSimulcastEnd(
   }
 }
 
+/** Stores one platform's address and stream key, and leaves the other platforms' as they are. */
+export function saveDestinationUrl(
+  context: ServerContext,
+  transaction: Transaction,
+  broadcast: BroadcastTargets,
+  kind: VideoChannelKind,
+  destinationUrl: string,
+): void {
+  const destination = { url_enc: encryptText(context, destinationUrl), saved_at: context.clock.getNowMs() };
+  transaction.set(
+    getCollection(context, 'simulcasts').doc(broadcast.id),
+    { id: broadcast.id, store_id: broadcast.store_id, destinations: { [kind]: destination } },
+    { merge: true },
+  );
+}
+
 /** Returns where the ingest host has to forward the broadcast. Costs at most one read. */
 export async function listSimulcastDestinations(
   context: ServerContext,
@@ -77,7 +94,7 @@ export async function listSimulcastDestinations(
   const kinds = filterTargetKinds(broadcast, SIMULCAST_CHANNEL_KINDS);
   const simulcast = kinds.length > 0 ? await findDocument(context, 'simulcasts', broadcast.id) : null;
   return kinds.flatMap((kind) => {
-    const encryptedUrl = simulcast?.destination_urls_enc[kind];
+    const encryptedUrl = simulcast?.destinations[kind]?.url_enc;
     return encryptedUrl ? [{ kind, url: decryptText(context, encryptedUrl) }] : [];
   });
 }

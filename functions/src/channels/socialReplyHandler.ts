@@ -7,7 +7,7 @@ import {
   type ReplyDelivery,
   type SocialReplyPayload,
 } from '@dangol/domain';
-import { isPlatformError, PlatformError } from '../adapters/social/platformError';
+import { PlatformError } from '../adapters/social/platformError';
 import { recordReplyDelivery } from '../chat/recordReplyDelivery';
 import { findDocument, getCollection } from '../core/documents';
 import { deriveDocumentId } from '../core/identifiers';
@@ -47,7 +47,6 @@ async function sendSocialReply(
     .set({
       id: socialReplyId,
       store_id: storeId,
-      chat_message_id: payload.messageId,
       expires_at: nowMs + DAY_MS,
     });
   const reply = { body, replyToExternalId: payload.replyTo?.externalId ?? null };
@@ -58,7 +57,7 @@ async function sendSocialReply(
     return { status: 'sent' };
   } catch (error) {
     // After a timeout or a server error the platform may have posted the reply. `recordFailure` reports that.
-    if (!(error instanceof PlatformError) || isPlatformError(error, 'outage')) throw error;
+    if (!(error instanceof PlatformError) || error.kind === 'outage') throw error;
     return { status: 'failed', reason: error.kind === 'rejected' ? 'rejected' : 'channel_unavailable' };
   }
 }

@@ -1,3 +1,4 @@
 import type { OutboxHandler } from '../outbox/outboxHandler';
+import { purchaseLinkHandler } from './purchaseLinkHandler';
 
-export const purchaseLinkOutboxHandlers: OutboxHandler[] = [];
+export const purchaseLinkOutboxHandlers: OutboxHandler[] = [purchaseLinkHandler];

@@ -38,27 +38,42 @@ export interface ChatPage {
   pollIntervalMs: number;
 }
 
-/** Every method rejects with a PlatformError. */
-export interface SocialPlatform {
+export interface BroadcastDetails {
+  title: string;
+  description: string;
+  nowMs: number;
+}
+
+export interface PlatformAuthorization {
   getAuthorizationUrl(state: string, redirectUri: string): string;
   /** Exchanges an authorization code. Rejects with `permission_missing` unless every scope was granted. */
   authorize(code: string, redirectUri: string, nowMs: number): Promise<PlatformAccount[]>;
   refreshTokens(tokens: PlatformTokens, nowMs: number): Promise<PlatformTokens>;
   revokeTokens(tokens: PlatformTokens): Promise<void>;
+}
+
+export interface PlatformBroadcasts {
+  /** The broadcast airs when video reaches `destinationUrl`, which includes the stream key. */
   createBroadcast(
     session: PlatformSession,
-    details: { title: string; description: string; nowMs: number },
+    details: BroadcastDetails,
   ): Promise<{ remoteBroadcast: RemoteBroadcast; destinationUrl: string }>;
   /** Succeeds if the broadcast has already ended. */
   endBroadcast(session: PlatformSession, broadcast: RemoteBroadcast): Promise<void>;
+  readViewerCount(session: PlatformSession, broadcast: RemoteBroadcast): Promise<number | null>;
+}
+
+export interface PlatformChat {
   readChat(session: PlatformSession, broadcast: RemoteBroadcast, cursor: string | null): Promise<ChatPage>;
   sendReply(
     session: PlatformSession,
     broadcast: RemoteBroadcast,
     reply: { body: string; replyToExternalId: string | null },
   ): Promise<void>;
-  readViewerCount(session: PlatformSession, broadcast: RemoteBroadcast): Promise<number | null>;
 }
+
+/** Every asynchronous method rejects with a PlatformError. */
+export type SocialPlatform = PlatformAuthorization & PlatformBroadcasts & PlatformChat;
 
 /** Holds the platforms that the operator has configured. */
 export type SocialPlatforms = Partial<Record<SocialChatKind, SocialPlatform>>;
