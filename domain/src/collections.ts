@@ -5,7 +5,6 @@ import type { BroadcastCollections } from './broadcasts';
 import type { ChannelCollections } from './channels';
 import type { ChatCollections } from './chat';
 import type { CustomDomainCollections } from './customDomains';
-import type { FulfillmentCollections } from './fulfillment';
 import type { MarketingCollections } from './marketing';
 import type { MemberCollections } from './members';
 import type { OrderCollections } from './orders';
@@ -27,7 +26,6 @@ export type CollectionDocuments = ServerCollections &
   ChannelCollections &
   ChatCollections &
   CustomDomainCollections &
-  FulfillmentCollections &
   MarketingCollections &
   MemberCollections &
   OrderCollections &

@@ -2,6 +2,7 @@ import { alertOutboxHandlers } from './alerts/outboxHandlers';
 import { billingOutboxHandlers } from './billing/outboxHandlers';
 import { channelOutboxHandlers } from './channels/outboxHandlers';
 import { mediaOutboxHandlers } from './media/outboxHandlers';
+import { memberOutboxHandlers } from './members/outboxHandlers';
 import { purchaseLinkOutboxHandlers } from './purchaseLinks/outboxHandlers';
 import { settlementOutboxHandlers } from './settlements/outboxHandlers';
 import { staffOutboxHandlers } from './staff/outboxHandlers';
@@ -12,6 +13,7 @@ export const OUTBOX_HANDLERS: readonly OutboxHandler[] = [
   ...billingOutboxHandlers,
   ...channelOutboxHandlers,
   ...mediaOutboxHandlers,
+  ...memberOutboxHandlers,
   ...purchaseLinkOutboxHandlers,
   ...settlementOutboxHandlers,
   ...staffOutboxHandlers,
