@@ -1,5 +1,5 @@
 import type { SellerMediaKind } from '@dangol/domain';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { getErrorCode, type AppErrorCode } from '../lib/appError';
 import { createClientId } from '../lib/clientId';
 import { getErrorMessage } from '../locales';
@@ -8,6 +8,9 @@ import { useMediaPicker, type MediaPickerIssue } from './useMediaPicker';
 import { useServices } from './useServices';
 import { useStore } from './useSession';
 import { useStrings } from './useStrings';
+
+/** Longer than a save can take, so that one still in flight refers to its uploads before they are checked. */
+const UNUSED_UPLOAD_REMOVAL_DELAY_MS = 60_000;
 
 export interface MediaItem {
   id: string;
@@ -37,7 +40,7 @@ export interface MediaUploadState {
   remove: (itemId: string) => void;
   retry: (itemId: string) => void;
   move: (itemId: string, toIndex: number) => void;
-  /** Replaces the items with stored URLs, deleting nothing. Call it after a save that keeps the form open. */
+  /** Replaces the items with stored URLs. Call it after a save that keeps the form open. */
   reset: (urls?: readonly string[]) => void;
 }
 
@@ -58,14 +61,26 @@ export function useMediaUpload({
   initialUrls = [],
   maxCount = 1,
 }: MediaUploadOptions): MediaUploadState {
-  const mediaStore = useServices().getMediaStore(useStore().id);
+  const { getMediaStore } = useServices();
+  const storeId = useStore().id;
+  const mediaStore = useMemo(() => getMediaStore(storeId), [getMediaStore, storeId]);
   const strings = useStrings();
   const picker = useMediaPicker(kind);
   const [savedUrls, setSavedUrls] = useState(initialUrls);
   const [items, setItems] = useState(() => initialUrls.map(createStoredItem));
   const [abortControllers] = useState(() => new Map<string, AbortController>());
+  const [uploadedUrls] = useState(() => new Set<string>());
 
-  useEffect(() => () => abortControllers.forEach((controller) => controller.abort()), [abortControllers]);
+  useEffect(
+    () => () => {
+      abortControllers.forEach((controller) => controller.abort());
+      // The server keeps each object that a document refers to, so only the discarded uploads go.
+      for (const url of uploadedUrls) {
+        setTimeout(() => void mediaStore.remove(url).catch(() => undefined), UNUSED_UPLOAD_REMOVAL_DELAY_MS);
+      }
+    },
+    [abortControllers, uploadedUrls, mediaStore],
+  );
 
   function updateItem(itemId: string, changes: Partial<MediaItem>): void {
     setItems((currentItems) =>
@@ -83,16 +98,16 @@ export function useMediaUpload({
         onProgress: (progress) => updateItem(itemId, { progress }),
       })
       .then(
-        (url) => updateItem(itemId, { status: 'uploaded', progress: 1, url }),
+        (url) => {
+          uploadedUrls.add(url);
+          updateItem(itemId, { status: 'uploaded', progress: 1, url });
+        },
         (error: unknown) => updateItem(itemId, { status: 'failed', errorCode: getErrorCode(error) }),
       );
   }
 
   function remove(itemId: string): void {
-    const item = items.find(({ id }) => id === itemId);
     abortControllers.get(itemId)?.abort();
-    // An object that was already stored is removed by the server when the form is saved without it.
-    if (item?.file && item.url) mediaStore.remove(item.url).catch(() => undefined);
     setItems((currentItems) => currentItems.filter(({ id }) => id !== itemId));
   }
 

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from '../components/common';
+import { useResumeQueuedReplies } from '../hooks/console/useResumeQueuedReplies';
 import { BroadcastsScreen } from '../screens/broadcasts/BroadcastsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
@@ -12,6 +13,7 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function MainTabs(): ReactElement {
+  useResumeQueuedReplies();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}

@@ -8,9 +8,17 @@ export interface SessionState {
   user: SessionUser | null;
   member: StaffMember | null;
   store: Store | null;
+  /** The name of the store that the user has just lost access to. */
+  lostStoreName: string | null;
 }
 
-const initialState: SessionState = { status: 'restoring', user: null, member: null, store: null };
+const initialState: SessionState = {
+  status: 'restoring',
+  user: null,
+  member: null,
+  store: null,
+  lostStoreName: null,
+};
 
 /** Resets every slice that holds a store's data. */
 export const storeDataCleared = createAction('session/storeDataCleared');
@@ -22,16 +30,23 @@ export const sessionSlice = createSlice({
     sessionRestored: (
       _state,
       { payload }: PayloadAction<StoreAccess & { user: SessionUser }>,
-    ): SessionState => ({ ...payload, status: 'ready' }),
+    ): SessionState => ({ ...payload, status: 'ready', lostStoreName: null }),
     userChanged(state, { payload: user }: PayloadAction<SessionUser | null>): SessionState {
       if (user && user.id === state.user?.id) return { ...state, user };
-      return { status: user ? 'loadingStore' : 'signedOut', user, member: null, store: null };
+      return {
+        status: user ? 'loadingStore' : 'signedOut',
+        user,
+        member: null,
+        store: null,
+        lostStoreName: null,
+      };
     },
     storeAccessChanged: (state, { payload: access }: PayloadAction<StoreAccess | null>): SessionState => ({
       status: access ? 'ready' : 'noStore',
       user: state.user,
       member: access?.member ?? null,
       store: access?.store ?? null,
+      lostStoreName: access ? null : (state.store?.name ?? state.lostStoreName),
     }),
   },
 });
