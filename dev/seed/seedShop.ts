@@ -10,6 +10,7 @@ import {
 import { setDocument } from '../../functions/src/core/documents';
 import { getStoreUrl } from '../../functions/src/core/publicUrls';
 import type { DevEnvironment } from '../backend/startBackend';
+import { connectFixtureChannels } from '../fixtures/channelFixtures';
 import { insertStore, type StoreFixture } from '../fixtures/storeFixtures';
 import { seedBroadcasts, type SeededBroadcasts } from './seedBroadcasts';
 import type { SeedContext } from './seedContext';
@@ -32,6 +33,8 @@ export interface SeededShop extends StoreFixture, SeededSales {
   broadcasts: SeededBroadcasts;
   clips: ShortClip[];
 }
+
+const TARGET_CHANNEL_KINDS = ['store', 'video_a', 'video_b', 'video_c'] as const;
 
 const REPLY_TEMPLATES: Record<Language, string[]> = {
   en: ['It runs true to size.', 'Orders ship within two days.', 'Thank you for your order!'],
@@ -92,7 +95,12 @@ export async function seedShop(
   const [supplierItems, clips, broadcasts] = await Promise.all([
     seedSupplierItems(environment, language),
     seedClips(seed, products),
-    seedBroadcasts(seed, products, [getChannelId(store.id, 'store')]),
+    seedBroadcasts(
+      seed,
+      products,
+      TARGET_CHANNEL_KINDS.map((kind) => getChannelId(store.id, kind)),
+    ),
+    connectFixtureChannels(context, fakes.social, store.id),
   ]);
   const sales = seedSales(seed, store, products, Object.values(broadcasts));
   seedSettlements(seed, store, Object.values(broadcasts), sales.orders);
