@@ -8,6 +8,7 @@ export const colors = {
   white: '#FFFFFF',
   live: '#DC2626',
   successOnDark: '#4ADE80',
+  successSurfaceOnDark: '#14392B',
   textOnHeaderSecondary: '#C7CDF0',
   translucentWhite: 'rgba(255, 255, 255, 0.12)',
   backdrop: 'rgba(6, 9, 28, 0.6)',

@@ -1,3 +1,12 @@
-import { createReducer } from '@reduxjs/toolkit';
+import { combineReducers } from '@reduxjs/toolkit';
+import { chatFeedReducer } from './chatFeed';
+import { composerSlice } from './composerSlice';
+import { orderFeedReducer } from './orderFeed';
+import { replyQueueSlice } from './replyQueueSlice';
 
-export const consoleReducer = createReducer({}, () => undefined);
+export const consoleReducer = combineReducers({
+  chatFeed: chatFeedReducer,
+  orderFeed: orderFeedReducer,
+  composer: composerSlice.reducer,
+  replyQueue: replyQueueSlice.reducer,
+});
