@@ -53,3 +53,7 @@ export function createStoreChannel(storeId: string, nowMs: number): Channel {
 export function isChannelFault(reason: string | null): reason is ChannelFault {
   return CHANNEL_FAULTS.some((fault) => fault === reason);
 }
+
+export function isSocialChatKind(kind: ChannelKind): kind is SocialChatKind {
+  return SOCIAL_CHAT_KINDS.some((socialKind) => socialKind === kind);
+}

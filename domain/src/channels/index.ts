@@ -12,6 +12,7 @@ import type {
 } from './serverDocuments';
 
 export * from './channel';
+export * from './channelCondition';
 export * from './chatRelay';
 export * from './instagram';
 export * from './messengerAccount';
@@ -20,7 +21,8 @@ export * from './serverDocuments';
 /** Where the OAuth callback sends the browser, with `?code=<connection code>` or `?error=<ConsentError>`. */
 export const CHANNEL_RETURN_URL = 'dangol://channel-connection';
 
-export type ConsentError = 'consent_denied' | 'connection_expired' | 'service_unavailable';
+export const CONSENT_ERRORS = ['consent_denied', 'connection_expired', 'service_unavailable'] as const;
+export type ConsentError = (typeof CONSENT_ERRORS)[number];
 
 export interface ChannelCollections {
   channels: Channel;
