@@ -8,7 +8,7 @@ interface ListHold {
   /** While true, the list must neither add, remove nor resize a row. */
   isHeld: boolean;
   isScrolledAway: boolean;
-  /** For a view around the list. */
+  /** For the list, or any view whose content must stay still. */
   touchHandlers: Pick<ViewProps, 'onTouchStart' | 'onTouchEnd' | 'onTouchCancel'>;
   onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   release: () => void;

@@ -55,7 +55,6 @@ export const liveConsole = {
       `${platform} isn't receiving your video. Dangol keeps trying.`,
     reconnect: 'Reconnect',
     askOwner: 'Ask the owner to reconnect it.',
-    more: (count: number): string => `${count} more`,
   },
   tabs: { chat: 'Chat', orders: 'Orders' },
   newCount: (count: string): string => `${count} new`,
@@ -122,6 +121,7 @@ export const liveConsole = {
     actions: { paid: 'Mark paid', confirmed: 'Confirm' },
     confirmAll: (count: number): string => (count > 0 ? `Confirm all ${count} paid` : 'Nothing to confirm'),
     details: 'Details',
+    newestPlaceholder: 'Your newest order shows here',
     moreItems: (count: number): string => `+${count} more`,
     depositor: (name: string): string => `from ${name}`,
     newest: { pending: 'ordered', paid: 'paid', confirmed: 'paid', shipped: 'paid', cancelled: 'cancelled' },
@@ -168,7 +168,6 @@ export const liveConsole = {
   },
   stock: {
     title: 'Adjust stock',
-    open: (name: string): string => `Adjust stock of ${name}`,
     decrease: (label: string): string => `One less: ${label}`,
     increase: (label: string): string => `One more: ${label}`,
     hint: 'Only your change is saved, so sales made meanwhile still count.',

@@ -52,7 +52,6 @@ export const liveConsole: typeof english = {
     destinationFailed: (platform) => `${platform}에 영상이 전달되지 않아요. 계속 다시 시도하고 있어요.`,
     reconnect: '다시 연결',
     askOwner: '대표에게 다시 연결을 요청해 주세요.',
-    more: (count) => `외 ${count}건`,
   },
   tabs: { chat: '채팅', orders: '주문' },
   newCount: (count) => `새로 ${count}개`,
@@ -118,6 +117,7 @@ export const liveConsole: typeof english = {
     actions: { paid: '입금 확인', confirmed: '주문 확정' },
     confirmAll: (count) => (count > 0 ? `결제 ${count}건 모두 확정` : '확정할 주문 없음'),
     details: '상세 보기',
+    newestPlaceholder: '새 주문이 여기에 표시돼요',
     moreItems: (count) => `외 ${count}개`,
     depositor: (name) => `입금자 ${name}`,
     newest: {
@@ -168,7 +168,6 @@ export const liveConsole: typeof english = {
   },
   stock: {
     title: '재고 조정',
-    open: (name) => `${name} 재고 조정`,
     decrease: (label) => `${label} 하나 빼기`,
     increase: (label) => `${label} 하나 더하기`,
     hint: '바꾼 수량만 반영돼서, 그사이 팔린 수량은 그대로 차감돼요.',

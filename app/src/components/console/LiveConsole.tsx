@@ -1,0 +1,92 @@
+import type { Broadcast, ChatFilter } from '@dangol/domain';
+import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useConsoleFeeds } from '../../hooks/console/useConsoleFeeds';
+import { useAppSelector } from '../../hooks/useAppState';
+import { useIsKeyboardVisible } from '../../hooks/useKeyboard';
+import { useStrings } from '../../hooks/useStrings';
+import { selectPaidOrderIds } from '../../state/console/orderSelectors';
+import { ConnectionBar, Tabs } from '../common';
+import { ChatPanel } from './chat/ChatPanel';
+import { ConsoleHeader } from './ConsoleHeader';
+import { EndBroadcastButton } from './EndBroadcastButton';
+import { OrdersPanel } from './orders/OrdersPanel';
+import { ConsoleProducts } from './products/ConsoleProducts';
+import { BroadcastHealthProvider } from './status/BroadcastHealthProvider';
+import { ConsoleSummary, type SummarySize } from './status/ConsoleSummary';
+import { StatusSheet } from './status/StatusSheet';
+import { StreamStateLabel } from './status/StreamStateLabel';
+
+/** In points at the default text size. Below it, the full summary leaves room for fewer than five messages. */
+const MIN_HEIGHT_FOR_FULL_SUMMARY = 760;
+
+type ConsoleTab = 'chat' | 'orders';
+
+function ConsoleTabs({
+  tab,
+  onChange,
+}: {
+  tab: ConsoleTab;
+  onChange: (tab: ConsoleTab) => void;
+}): ReactElement {
+  const { tabs } = useStrings().console;
+  const paidCount = useAppSelector((state) => selectPaidOrderIds(state).length);
+  return (
+    <Tabs<ConsoleTab>
+      value={tab}
+      onChange={onChange}
+      options={[
+        { value: 'chat', label: tabs.chat },
+        { value: 'orders', label: tabs.orders, badgeCount: paidCount },
+      ]}
+    />
+  );
+}
+
+/** Holds only layout state. Messages, orders and heartbeats re-render the components that select them. */
+export function LiveConsole({ broadcast }: { broadcast: Broadcast }): ReactElement {
+  const [tab, setTab] = useState<ConsoleTab>('chat');
+  const [chatFilter, setChatFilter] = useState<ChatFilter>('all');
+  const [openSheet, setOpenSheet] = useState<'products' | 'status' | null>(null);
+  const retryFeeds = useConsoleFeeds(broadcast.id, chatFilter);
+  const { height, fontScale } = useWindowDimensions();
+  const isTypingReply = useIsKeyboardVisible() && openSheet === null;
+  const restingSize: SummarySize = height / fontScale >= MIN_HEIGHT_FOR_FULL_SUMMARY ? 'full' : 'compact';
+  const size = isTypingReply ? 'line' : restingSize;
+  const openProducts = (): void => setOpenSheet('products');
+
+  return (
+    <BroadcastHealthProvider broadcast={broadcast}>
+      <ConsoleHeader>
+        <StreamStateLabel broadcast={broadcast} />
+        {broadcast.state === 'live' && <EndBroadcastButton broadcastId={broadcast.id} />}
+      </ConsoleHeader>
+      <ConsoleSummary broadcast={broadcast} size={size} onPress={() => setOpenSheet('status')} />
+      <ConsoleProducts
+        broadcast={broadcast}
+        size={size}
+        isDrawerOpen={openSheet === 'products'}
+        onDrawerChange={(isOpen) => setOpenSheet(isOpen ? 'products' : null)}
+      />
+      {!isTypingReply && <ConsoleTabs tab={tab} onChange={setTab} />}
+      <ConnectionBar />
+      {tab === 'chat' ? (
+        <ChatPanel
+          broadcast={broadcast}
+          filter={chatFilter}
+          isKeyboardVisible={isTypingReply}
+          onChangeFilter={setChatFilter}
+          onOpenProducts={openProducts}
+          onRetry={retryFeeds}
+        />
+      ) : (
+        <OrdersPanel broadcast={broadcast} onOpenProducts={openProducts} onRetry={retryFeeds} />
+      )}
+      <StatusSheet
+        broadcast={broadcast}
+        isVisible={openSheet === 'status'}
+        onClose={() => setOpenSheet(null)}
+      />
+    </BroadcastHealthProvider>
+  );
+}

@@ -1,0 +1,45 @@
+import type { Broadcast, ChatFilter } from '@dangol/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../../../hooks/useAppState';
+import { ConsoleNotices } from '../status/ConsoleNotices';
+import { ChatFilterChips } from './ChatFilterChips';
+import { ChatList } from './ChatList';
+import { NewestOrderBar } from './NewestOrderBar';
+import { ReplyComposer } from './ReplyComposer';
+import { SelectedMessageBar } from './SelectedMessageBar';
+
+interface ChatPanelProps {
+  broadcast: Broadcast;
+  filter: ChatFilter;
+  isKeyboardVisible: boolean;
+  onChangeFilter: (filter: ChatFilter) => void;
+  onOpenProducts: () => void;
+  onRetry: () => void;
+}
+
+export function ChatPanel({
+  broadcast,
+  filter,
+  isKeyboardVisible,
+  onChangeFilter,
+  onOpenProducts,
+  onRetry,
+}: ChatPanelProps): ReactElement {
+  const selectedMessage = useAppSelector((state) => state.console.composer.selectedMessage);
+  return (
+    <>
+      {/* Above the list, whose rows are anchored to its bottom and so stay still when a notice appears. */}
+      <View style={isKeyboardVisible && styles.hidden}>
+        <ChatFilterChips broadcast={broadcast} filter={filter} onChange={onChangeFilter} />
+        <ConsoleNotices broadcast={broadcast} />
+      </View>
+      <ChatList key={filter} broadcast={broadcast} filter={filter} onRetry={onRetry} />
+      {selectedMessage && <SelectedMessageBar message={selectedMessage} />}
+      {!selectedMessage && !isKeyboardVisible && <NewestOrderBar />}
+      <ReplyComposer broadcast={broadcast} onOpenProducts={onOpenProducts} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

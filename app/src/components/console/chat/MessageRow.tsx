@@ -1,0 +1,88 @@
+import type { ChatMessage } from '@dangol/domain';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { darkTheme, MIN_TOUCH_SIZE, radius, spacing, tones } from '../../../constants';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useAppState';
+import { useStrings } from '../../../hooks/useStrings';
+import { selectIsMessageHidden } from '../../../state/console/chatSelectors';
+import { messageSelected } from '../../../state/console/composerSlice';
+import { AppText, Touchable } from '../../common';
+import { SourceTag } from './SourceTag';
+
+interface MessageRowProps {
+  message: ChatMessage;
+  isMuted: boolean;
+}
+
+/** A viewer's message. It keeps its height when hidden, muted or answered, so that no other row moves. */
+export const MessageRow = memo(function MessageRow({ message, isMuted }: MessageRowProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { chat } = useStrings().console;
+  const isHidden = useAppSelector((state) => selectIsMessageHidden(state, message));
+  const isSelected = useAppSelector((state) => state.console.composer.selectedMessage?.id === message.id);
+  const isOpenQuestion = message.is_question && !message.is_answered && !isHidden;
+  const isAnsweredQuestion = message.is_question && message.is_answered;
+  const notes = [isHidden && chat.hidden, isMuted && chat.muted, isAnsweredQuestion && chat.answered].filter(
+    Boolean,
+  );
+
+  return (
+    <Touchable
+      accessibilityHint={chat.selectHint}
+      testID="chat-message"
+      onPress={() => dispatch(messageSelected(isSelected ? null : message))}
+      style={[styles.row, isSelected && styles.selectedRow]}
+    >
+      {isOpenQuestion && <View style={styles.questionMarker} />}
+      <View style={styles.header}>
+        <AppText
+          variant="caption"
+          weight="semibold"
+          color="secondary"
+          numberOfLines={1}
+          style={styles.author}
+        >
+          {message.author_name || chat.unknownAuthor}
+        </AppText>
+        <SourceTag source={message.source} />
+        {message.is_returning_buyer && (
+          <AppText variant="pill" style={styles.regular}>
+            {chat.regular}
+          </AppText>
+        )}
+        {notes.length > 0 && (
+          <AppText variant="pill" weight="medium" color="secondary" numberOfLines={1}>
+            {notes.join(' · ')}
+          </AppText>
+        )}
+      </View>
+      <AppText color={isHidden ? 'secondary' : 'text'} style={isHidden && styles.hiddenBody}>
+        {message.body}
+      </AppText>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TOUCH_SIZE, gap: 1, paddingHorizontal: spacing.gutter, paddingVertical: 5 },
+  selectedRow: { backgroundColor: darkTheme.surface },
+  questionMarker: {
+    position: 'absolute',
+    left: 6,
+    top: spacing.sm,
+    bottom: spacing.sm,
+    width: 3,
+    borderRadius: radius.round,
+    backgroundColor: darkTheme.accent,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 6, overflow: 'hidden' },
+  author: { flexShrink: 1 },
+  regular: {
+    overflow: 'hidden',
+    paddingHorizontal: 7,
+    borderRadius: spacing.sm,
+    color: tones.accent.foreground,
+    backgroundColor: tones.accent.background,
+  },
+  hiddenBody: { textDecorationLine: 'line-through' },
+});

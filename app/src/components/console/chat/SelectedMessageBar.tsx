@@ -1,0 +1,83 @@
+import type { ChatMessage } from '@dangol/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useChatMutes, useMuteAction } from '../../../hooks/console/useMutedViewers';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useAppState';
+import { useIsOffline } from '../../../hooks/useConnection';
+import { useStrings } from '../../../hooks/useStrings';
+import { getErrorCode } from '../../../lib/appError';
+import { getErrorMessage } from '../../../locales';
+import { selectIsMessageHidden } from '../../../state/console/chatSelectors';
+import { setMessageHidden } from '../../../state/console/chatThunks';
+import { messageSelected } from '../../../state/console/composerSlice';
+import { AppText, Button, IconButton, showToast } from '../../common';
+import { ActionBar } from './ActionBar';
+
+function HideButton({ message }: { message: ChatMessage }): ReactElement {
+  const dispatch = useAppDispatch();
+  const strings = useStrings();
+  const { chat } = strings.console;
+  const isOffline = useIsOffline();
+  const isHidden = useAppSelector((state) => selectIsMessageHidden(state, message));
+
+  function toggleHidden(): void {
+    const isPlatformMessage = message.source !== 'store';
+    dispatch(setMessageHidden(message.id, !isHidden)).then(
+      () => {
+        if (isPlatformMessage && !isHidden)
+          showToast(chat.hiddenOnPlatform(strings.common.channelNames[message.source]), 'info');
+      },
+      (error: unknown) => showToast(getErrorMessage(strings, getErrorCode(error)), 'error'),
+    );
+  }
+
+  return (
+    <Button
+      label={isHidden ? chat.unhide : chat.hide}
+      variant="link"
+      size="small"
+      isDisabled={isOffline}
+      onPress={toggleHidden}
+    />
+  );
+}
+
+function MuteButton({ memberId, memberName }: { memberId: string; memberName: string }): ReactElement {
+  const { chat } = useStrings().console;
+  const isMuted = useChatMutes().some((mute) => mute.member_id === memberId);
+  const { setMuted, isDisabled } = useMuteAction(memberId, memberName);
+  return (
+    <Button
+      label={isMuted ? chat.unmute : chat.mute}
+      variant="link"
+      size="small"
+      isDisabled={isDisabled}
+      onPress={() => setMuted(!isMuted)}
+    />
+  );
+}
+
+/** Quotes the message that the reply box addresses, and offers its moderation. */
+export function SelectedMessageBar({ message }: { message: ChatMessage }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { chat } = useStrings().console;
+  return (
+    <ActionBar>
+      <View style={styles.quote}>
+        <AppText variant="pill" color="accent" numberOfLines={1}>
+          {message.author_name || chat.unknownAuthor}
+        </AppText>
+        <AppText variant="caption" color="body" numberOfLines={1}>
+          {message.body}
+        </AppText>
+      </View>
+      <HideButton message={message} />
+      {message.member_id !== null && (
+        <MuteButton memberId={message.member_id} memberName={message.author_name} />
+      )}
+      <IconButton icon="close" label={chat.deselect} onPress={() => dispatch(messageSelected(null))} />
+    </ActionBar>
+  );
+}
+
+const styles = StyleSheet.create({ quote: { flex: 1 } });

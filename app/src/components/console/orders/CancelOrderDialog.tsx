@@ -1,0 +1,43 @@
+import { formatWon, isPaymentReceived } from '@dangol/domain';
+import type { ReactElement } from 'react';
+import { useOrderTransition } from '../../../hooks/console/useOrderTransition';
+import { useAppSelector } from '../../../hooks/useAppState';
+import { useStrings } from '../../../hooks/useStrings';
+import { selectOrdersById } from '../../../state/console/orderSelectors';
+import { ConfirmDialog } from '../../common';
+
+/** Reads the live order, so that a payment that arrives while the dialog is open changes its warning. */
+export function CancelOrderDialog({
+  orderId,
+  onClose,
+}: {
+  orderId: string;
+  onClose: () => void;
+}): ReactElement | null {
+  const { orders } = useStrings().console;
+  const transitionOrders = useOrderTransition();
+  const order = useAppSelector((state) => selectOrdersById(state).get(orderId));
+  if (!order) return null;
+
+  function cancelOrder(): void {
+    onClose();
+    transitionOrders([orderId], 'cancelled');
+  }
+
+  return (
+    <ConfirmDialog
+      isVisible
+      isDestructive
+      title={orders.cancelTitle(order.number)}
+      message={
+        isPaymentReceived(order.state)
+          ? orders.cancelPaid(order.member_name, formatWon(order.total_krw))
+          : orders.cancelUnpaid(order.member_name)
+      }
+      confirmLabel={orders.cancelConfirm}
+      cancelLabel={orders.cancelKeep}
+      onConfirm={cancelOrder}
+      onCancel={onClose}
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import type { Broadcast } from '@dangol/domain';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../constants';
+import { useOrderTransition } from '../../../hooks/console/useOrderTransition';
+import { useAppSelector } from '../../../hooks/useAppState';
+import { useIsOffline } from '../../../hooks/useConnection';
+import { useStrings } from '../../../hooks/useStrings';
+import {
+  selectPaidOrderIds,
+  selectPendingOrderCount,
+  selectTotals,
+} from '../../../state/console/orderSelectors';
+import { Button, ChipRow } from '../../common';
+import { ConsoleNotices } from '../status/ConsoleNotices';
+import { OrderList, type OrderFilter } from './OrderList';
+
+function OrderFilterChips({
+  filter,
+  onChange,
+}: {
+  filter: OrderFilter;
+  onChange: (filter: OrderFilter) => void;
+}): ReactElement {
+  const {
+    common,
+    console: { orders },
+  } = useStrings();
+  const orderCount = useAppSelector((state) => selectTotals(state).order_count);
+  const paidCount = useAppSelector((state) => selectPaidOrderIds(state).length);
+  const pendingCount = useAppSelector(selectPendingOrderCount);
+  return (
+    <ChipRow<OrderFilter>
+      value={filter}
+      onChange={onChange}
+      options={[
+        { value: 'all', label: common.all, count: orderCount },
+        { value: 'paid', label: orders.filters.paid, count: paidCount },
+        { value: 'pending', label: orders.filters.pending, count: pendingCount },
+      ]}
+    />
+  );
+}
+
+function ConfirmAllButton(): ReactElement {
+  const { orders } = useStrings().console;
+  const paidOrderIds = useAppSelector(selectPaidOrderIds);
+  const transitionOrders = useOrderTransition();
+  const isOffline = useIsOffline();
+  return (
+    <Button
+      label={orders.confirmAll(paidOrderIds.length)}
+      isDisabled={isOffline || paidOrderIds.length === 0}
+      onPress={() => transitionOrders(paidOrderIds, 'confirmed')}
+      style={styles.confirmAll}
+    />
+  );
+}
+
+interface OrdersPanelProps {
+  broadcast: Broadcast;
+  onOpenProducts: () => void;
+  onRetry: () => void;
+}
+
+export function OrdersPanel({ broadcast, onOpenProducts, onRetry }: OrdersPanelProps): ReactElement {
+  const { products } = useStrings().console;
+  const [filter, setFilter] = useState<OrderFilter>('all');
+  return (
+    <>
+      <OrderFilterChips filter={filter} onChange={setFilter} />
+      <OrderList key={filter} filter={filter} onRetry={onRetry} />
+      {/* Below the list, whose rows are anchored to its top and so stay still when a notice appears. */}
+      <ConsoleNotices broadcast={broadcast} />
+      <View style={styles.footer}>
+        <Button label={products.title} icon="bag-handle-outline" variant="tint" onPress={onOpenProducts} />
+        <ConfirmAllButton />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+  },
+  confirmAll: { flex: 1, paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,92 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../constants';
+import { useQuickAddForm } from '../../../hooks/console/useQuickAddForm';
+import { useIsOffline } from '../../../hooks/useConnection';
+import { useStrings } from '../../../hooks/useStrings';
+import { Banner, Button, ConfirmDialog, ImageSlot, Sheet, TextField } from '../../common';
+
+interface QuickAddSheetProps {
+  onCreated: (productId: string) => void;
+  onClose: () => void;
+}
+
+export function QuickAddSheet({ onCreated, onClose }: QuickAddSheetProps): ReactElement {
+  const {
+    common,
+    console: { products },
+  } = useStrings();
+  const isOffline = useIsOffline();
+  const { form, photo } = useQuickAddForm(onCreated);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function requestClose(): void {
+    if (form.isSubmitting) return;
+    if (form.isDirty || photo.isDirty) setIsConfirmingDiscard(true);
+    else onClose();
+  }
+
+  function discard(): void {
+    photo.items.forEach((item) => photo.remove(item.id));
+    onClose();
+  }
+
+  return (
+    <Sheet
+      isVisible
+      onClose={requestClose}
+      title={products.quickAdd}
+      footer={
+        <>
+          {form.submitError && <Banner tone="danger" message={form.submitError} />}
+          <Button
+            label={products.addAndPin}
+            icon="pin"
+            variant="accent"
+            isLoading={form.isSubmitting}
+            isDisabled={isOffline || photo.isIncomplete}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <TextField label={products.name} autoFocus {...form.getTextFieldProps('name')} />
+      <View style={styles.row}>
+        <TextField
+          label={products.price}
+          prefix="₩"
+          inputMode="numeric"
+          style={styles.price}
+          {...form.getTextFieldProps('priceText')}
+        />
+        <TextField
+          label={products.stock}
+          inputMode="numeric"
+          style={styles.stock}
+          {...form.getTextFieldProps('stockText')}
+        />
+      </View>
+      <ImageSlot
+        label={products.photo}
+        media={photo}
+        hint={photo.uploadErrorMessage ? products.photoIncomplete : undefined}
+      />
+      <ConfirmDialog
+        isVisible={isConfirmingDiscard}
+        isDestructive
+        title={common.discardTitle}
+        message={common.discardMessage}
+        confirmLabel={common.discard}
+        cancelLabel={common.keepEditing}
+        onConfirm={discard}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  price: { flex: 3 },
+  stock: { flex: 2 },
+});
