@@ -22,7 +22,7 @@ export type RootStackParams = {
   Alerts: undefined;
   Plans: undefined;
   ProductForm: { productId?: string; duplicateOfId?: string } | undefined;
-  BroadcastForm: { broadcastId?: string } | undefined;
+  BroadcastForm: { broadcastId?: string; duplicateOfId?: string } | undefined;
   EncoderSetup: { broadcastId: string };
   Settlement: { broadcastId: string };
   Console: { broadcastId: string };

@@ -1,5 +1,6 @@
-import type { ChannelKind } from '../channels';
+import { getChannelId, type ChannelKind, type VideoChannelKind } from '../channels';
 import type { StoreDocument } from '../common';
+import { SIMULCAST_CHANNEL_KINDS } from '../ingest';
 
 export const MAX_FEATURED_PRODUCTS = 200;
 
@@ -56,4 +57,13 @@ export interface BroadcastStatus extends StoreDocument {
 /** Server-only: a viewer lease is the only way to learn the address. Its id is the broadcast id. */
 export interface BroadcastPlayback extends StoreDocument {
   playback_url: string;
+}
+
+/** Returns the store first, then the targeted platforms in their usual order. */
+export function listTargetKinds(
+  broadcast: Pick<Broadcast, 'store_id' | 'target_channel_ids'>,
+): ('store' | VideoChannelKind)[] {
+  return (['store', ...SIMULCAST_CHANNEL_KINDS] as const).filter((kind) =>
+    broadcast.target_channel_ids.includes(getChannelId(broadcast.store_id, kind)),
+  );
 }

@@ -1,5 +1,40 @@
+import { formatInteger, STATEMENT_LABELS } from '@dangol/domain';
 import type { settlement as english } from '../en/settlement';
 
 export const settlement: typeof english = {
-  errors: {},
+  title: '정산',
+  labels: STATEMENT_LABELS.ko,
+  received: (amount) => `입금 완료 ${amount}`,
+  pending: (amount) => `입금 대기 ${amount}`,
+  bestSeller: '매출 1위',
+  chartSummary: (time, amount) => `${time}부터 ${amount}으로 매출이 가장 높았어요`,
+  allProducts: (count) => `${formatInteger(count)}개 모두 보기`,
+  reviewUnpaid: (count) => `미입금 주문 ${formatInteger(count)}건 확인`,
+  viewOrders: '주문 보기',
+  showingStatement: '마지막 정산서 기준 금액이에요. 그 뒤의 입금과 취소는 반영되지 않았어요.',
+  changedTitle: '정산 후 주문이 변경됐어요',
+  changedMessage: '이 화면은 현재 금액이에요. 이미 보낸 정산서는 그대로 보관돼요.',
+  statementColumn: '정산서',
+  currentColumn: '현재',
+  sendRevision: (revision) => `${revision}차 정산서 보내기`,
+  revisionIssued: (revision) => `${revision}차 정산서를 보내고 있어요`,
+  statements: '정산서 내역',
+  statementName: (revision) => `${revision}차 정산서`,
+  preparingStatement: '정산서를 만들고 있어요',
+  preparingMessage: '곧 이메일로 보내 드릴게요',
+  mailStatuses: { sending: '정산서 보내는 중', sent: '정산서 발송 완료', failed: '정산서 발송 실패' },
+  resend: '재발송',
+  replayStatuses: {
+    none: { title: '다시보기 없음', message: '녹화되지 않은 방송이에요' },
+    processing: { title: '다시보기 저장 중', message: '화면을 나가도 계속 저장돼요' },
+    saved: { title: '다시보기 저장 완료', message: '스토어에서 볼 수 있어요' },
+    failed: { title: '다시보기 처리 실패 — 다시 시도해 주세요', message: '주문과 정산에는 영향이 없어요' },
+  },
+  watch: '보기',
+  notEndedTitle: '아직 정산 전이에요',
+  notEndedMessage: '방송이 끝나면 바로 정산서를 만들어 이메일로 보내 드려요.',
+  errors: {
+    settlement_not_ready: '첫 정산서를 아직 만들고 있어요.',
+    settlement_unchanged: '최근 정산서와 금액이 같아요.',
+  },
 };

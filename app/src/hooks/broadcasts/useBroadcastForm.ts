@@ -1,0 +1,97 @@
+import {
+  listTargetKinds,
+  MINUTE_MS,
+  SIMULCAST_CHANNEL_KINDS,
+  validateBroadcastInput,
+  type Broadcast,
+  type BroadcastInput,
+  type Channel,
+  type Product,
+  type VideoChannelKind,
+} from '@dangol/domain';
+import { useForm, type Form } from '../useForm';
+import { useMediaUpload, type MediaUploadState } from '../useMediaUpload';
+import { useDocuments } from '../useQuery';
+import { useCallSellerAction } from '../useSellerAction';
+import { useServerNow } from '../useServerNow';
+import { useStrings } from '../useStrings';
+
+const DEFAULT_TIME_STEP_MS = 30 * MINUTE_MS;
+
+type BroadcastFormValues = Omit<BroadcastInput, 'coverUrl'>;
+
+export interface BroadcastFormOptions {
+  /** The broadcast being edited, or null for a new one. */
+  savedBroadcast: Broadcast | null;
+  /** The source of the initial values: the edited or duplicated broadcast. */
+  template: Broadcast | null;
+  channels: readonly Channel[];
+  onSaved: (broadcastId: string) => void;
+}
+
+export interface FeaturedProduct {
+  id: string;
+  /** Null while it is loading. */
+  product: Product | null;
+}
+
+interface BroadcastFormState {
+  form: Form<BroadcastFormValues>;
+  cover: MediaUploadState;
+  featuredProducts: FeaturedProduct[];
+  nowMs: number;
+}
+
+function listUsableKinds(channels: readonly Channel[]): VideoChannelKind[] {
+  return SIMULCAST_CHANNEL_KINDS.filter((kind) =>
+    channels.some((channel) => channel.kind === kind && channel.status !== 'disconnected'),
+  );
+}
+
+function createInitialValues(
+  { savedBroadcast, template, channels }: BroadcastFormOptions,
+  nowMs: number,
+): BroadcastFormValues {
+  const nextRoundTimeMs = Math.ceil(nowMs / DEFAULT_TIME_STEP_MS) * DEFAULT_TIME_STEP_MS;
+  return {
+    title: template?.title ?? '',
+    scheduledAt: savedBroadcast?.state === 'scheduled' ? savedBroadcast.scheduled_at : nextRoundTimeMs,
+    featuredProductIds: template?.featured_product_ids ?? [],
+    videoChannelKinds: listUsableKinds(channels).filter(
+      (kind) => !template || listTargetKinds(template).includes(kind),
+    ),
+  };
+}
+
+export function useBroadcastForm(options: BroadcastFormOptions): BroadcastFormState {
+  const { savedBroadcast, template, channels, onSaved } = options;
+  const callAction = useCallSellerAction();
+  const nowMs = useServerNow(MINUTE_MS);
+  const cover = useMediaUpload({
+    kind: 'cover',
+    initialUrls: template?.cover_url ? [template.cover_url] : [],
+  });
+  const form = useForm({
+    initialValues: createInitialValues(options, nowMs),
+    validate: (values) => validateBroadcastInput(values, savedBroadcast, nowMs),
+    messages: useStrings().broadcasts.form.messages,
+    errorFields: { broadcast_time_invalid: 'scheduledAt' },
+    async onSubmit(values) {
+      const { broadcastId } = await callAction('saveBroadcast', {
+        ...values,
+        broadcastId: savedBroadcast?.id ?? null,
+        coverUrl: cover.urls[0] ?? null,
+        videoChannelKinds: listUsableKinds(channels).filter((kind) =>
+          values.videoChannelKinds.includes(kind),
+        ),
+      });
+      onSaved(broadcastId);
+    },
+  });
+
+  const productIds = form.values.featuredProductIds;
+  const productQuery = useDocuments('products', productIds, { isCached: false });
+  const productsById = new Map(productQuery.documents.map((product) => [product.id, product]));
+  const featuredProducts = productIds.map((id) => ({ id, product: productsById.get(id) ?? null }));
+  return { form, cover, featuredProducts, nowMs };
+}
