@@ -1,5 +1,62 @@
+import { MAX_STAFF_MEMBERS } from '@dangol/domain';
 import type { staff as english } from '../en/staff';
 
 export const staff: typeof english = {
-  errors: {},
+  title: '스태프',
+  subtitle: '스토어를 함께 운영하는 사람들',
+  emptyTitle: '방송 중에 일손을 더하세요',
+  emptyMessage: '사장님이 방송하는 동안 스태프가 자기 휴대폰으로 채팅에 답하고 주문을 확인해요.',
+  members: (count) => `팀원 ${count}명`,
+  invites: (count) => `초대 중 ${count}명`,
+  expiresIn: (dayCount) => `수락 대기 · ${dayCount}일 남음`,
+  expired: '초대 만료 · 다시 보내 주세요',
+  optionsFor: (name) => `${name} 관리`,
+  permissionsTitle: '스태프가 할 수 있는 일',
+  allowed: ['라이브 콘솔 운영과 채팅 답변', '상품 등록과 수정', '주문 확인, 발송 처리, 정산서 조회'],
+  ownerOnly: ['요금제, 스태프, 결제 수단, 채널 변경과 데이터 내보내기·삭제는 사장님만 할 수 있어요'],
+  invite: '스태프 초대',
+  emailLabel: '초대할 이메일',
+  emailHint: '이 이메일로 로그인하면 바로 합류해요.',
+  sendInvite: '초대 보내기',
+  inviteSent: '초대를 보냈어요',
+  sentTo: (email) => `${email} 주소로 초대 메일이 발송돼요.`,
+  codeHint: '휴대폰 번호나 다른 계정으로 로그인할 때 써요. 7일 안에 한 번만 사용할 수 있어요.',
+  shareCode: '코드 공유',
+  shareMessage: (storeName, code) =>
+    `${storeName} 스태프로 초대합니다. 단골 앱에 로그인한 뒤 초대 코드를 입력해 주세요: ${code}`,
+  resend: '초대 다시 보내기',
+  withdraw: '초대 취소',
+  remove: '스토어에서 내보내기',
+  keep: '그대로 두기',
+  removal: {
+    title: (name) => `${name} 님을 내보낼까요?`,
+    message:
+      '이용 권한이 바로 해제돼요. 예정된 방송의 스트림 키도 바뀌니 방송 프로그램에 새 키를 입력해 주세요.',
+    confirm: '내보내기',
+    done: '스토어에서 내보냈어요',
+  },
+  withdrawal: {
+    title: (email) => `${email} 초대를 취소할까요?`,
+    message: '보낸 메일과 초대 코드를 더 이상 쓸 수 없어요.',
+    confirm: '초대 취소',
+    done: '초대를 취소했어요',
+  },
+  join: {
+    title: '스토어에 합류하기',
+    subtitle: '초대받은 스태프용',
+    heading: '코드를 입력해 주세요',
+    message: '스토어에서 보낸 초대 메일에 있어요.',
+    codeLabel: '초대 코드',
+    codePlaceholder: 'XXXXX-XXXXX',
+    codeLength: (length) => `초대 코드는 영문과 숫자 ${length}자리예요.`,
+    nameLabel: '내 이름',
+    nameHint: '내가 처리한 주문에 이 이름이 표시돼요.',
+    noCode: '코드가 없다면 사장님께 설정의 스태프 메뉴에서 초대해 달라고 요청해 주세요.',
+    submit: '합류하기',
+  },
+  errors: {
+    already_staff: '이미 함께하고 있는 팀원이에요.',
+    staff_limit_reached: `초대를 포함해 최대 ${MAX_STAFF_MEMBERS}명까지 함께할 수 있어요.`,
+    staff_invite_invalid: '잘못됐거나 만료됐거나 이미 사용한 코드예요. 사장님께 새 코드를 요청해 주세요.',
+  },
 };

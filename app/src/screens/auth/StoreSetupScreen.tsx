@@ -1,6 +1,39 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { useState, type ReactElement } from 'react';
+import { StoreSetupForm } from '../../components/auth/StoreSetupForm';
+import { AppText, QueryFallback, Screen, Sheet, type HeaderProps } from '../../components/common';
+import { AccountGroup } from '../../components/settings/AccountGroup';
+import { useSellerQuery } from '../../hooks/useSellerQuery';
+import { useSessionUser } from '../../hooks/useSession';
+import { useStrings } from '../../hooks/useStrings';
 
+/** Offers the form only after the server has found no invite, so that invited staff never create a store by mistake. */
 export function StoreSetupScreen(): ReactElement {
-  return <Screen title="StoreSetup" />;
+  const { storeSetup, settings } = useStrings();
+  const email = useSessionUser()?.email;
+  const inviteMatch = useSellerQuery('acceptEmailInvite', {});
+  const [isAccountSheetVisible, setIsAccountSheetVisible] = useState(false);
+  const actions: HeaderProps['actions'] = [
+    { icon: 'person-outline', label: settings.account.title, onPress: () => setIsAccountSheetVisible(true) },
+  ];
+
+  return (
+    <>
+      {inviteMatch.output?.storeId === null ? (
+        <StoreSetupForm header={{ title: storeSetup.title, subtitle: storeSetup.subtitle, actions }} />
+      ) : (
+        <Screen title={storeSetup.welcome} subtitle={storeSetup.checkingInvites} actions={actions}>
+          {/* After a match the skeleton stays until the session's listener opens the store. */}
+          <QueryFallback query={{ ...inviteMatch, isLoading: inviteMatch.errorMessage === null }} />
+        </Screen>
+      )}
+      <Sheet
+        isVisible={isAccountSheetVisible}
+        title={settings.account.title}
+        onClose={() => setIsAccountSheetVisible(false)}
+      >
+        <AppText color="secondary">{settings.account.signedInAs(email ?? null)}</AppText>
+        <AccountGroup />
+      </Sheet>
+    </>
+  );
 }

@@ -1,6 +1,42 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { useState, type ReactElement } from 'react';
+import { ListGroup, ListRow, Pill, Screen, SectionTitle } from '../../components/common';
+import { AccountGroup } from '../../components/settings/AccountGroup';
+import { LanguageSheet } from '../../components/settings/LanguageSheet';
+import { OwnerSettings } from '../../components/settings/OwnerSettings';
+import { StaffAvatar } from '../../components/settings/StaffAvatar';
+import { StoreSummaryCard } from '../../components/settings/StoreSummaryCard';
+import { useSessionUser, useStaffMember } from '../../hooks/useSession';
+import { useLanguage, useStrings } from '../../hooks/useStrings';
 
 export function SettingsScreen(): ReactElement {
-  return <Screen title="Settings" />;
+  const { common, settings } = useStrings();
+  const language = useLanguage();
+  const member = useStaffMember();
+  const email = useSessionUser()?.email ?? null;
+  const [isLanguageSheetVisible, setIsLanguageSheetVisible] = useState(false);
+
+  return (
+    <Screen title={settings.title} subtitle={settings.subtitles[member.role]}>
+      <StoreSummaryCard />
+      {member.role === 'owner' && <OwnerSettings />}
+      <SectionTitle title={settings.account.title} />
+      <ListGroup>
+        <ListRow
+          leading={<StaffAvatar member={member} />}
+          title={member.display_name}
+          subtitle={email ?? settings.account.signedInAs(null)}
+          trailing={<Pill label={common.roles[member.role]} tone="primary" />}
+        />
+        <ListRow
+          icon="language-outline"
+          tone="info"
+          title={settings.appLanguage}
+          value={settings.languageNames[language]}
+          onPress={() => setIsLanguageSheetVisible(true)}
+        />
+      </ListGroup>
+      <AccountGroup />
+      <LanguageSheet isVisible={isLanguageSheetVisible} onClose={() => setIsLanguageSheetVisible(false)} />
+    </Screen>
+  );
 }

@@ -1,0 +1,4 @@
+/** Returns `url` as people read it, without its scheme. */
+export function formatAddress(url: string): string {
+  return url.replace(/^https?:\/\//, '');
+}
