@@ -1,10 +1,11 @@
 import { spawn } from 'node:child_process';
 import { closeSync, mkdirSync, openSync, readFileSync } from 'node:fs';
 import { dirname } from 'node:path';
+import { killProcessTree } from './killProcessTree';
 import { waitUntil } from './waitUntil';
 
 const START_TIMEOUT_MS = 240_000;
-const STOP_TIMEOUT_MS = 20_000;
+const STOP_TIMEOUT_MS = 5_000;
 const LOG_TAIL_LENGTH = 3000;
 
 interface ProcessOptions {
@@ -19,9 +20,9 @@ interface ProcessOptions {
 }
 
 export interface RunningProcess {
-  /** Sends SIGINT and waits for the exit, with SIGKILL after a timeout. */
+  /** Sends SIGINT, and kills after a timeout: the Functions emulator would wait minutes for a chat relay. */
   stop: () => Promise<void>;
-  /** Sends SIGKILL, as a crash would. */
+  /** Sends SIGKILL to the process and its descendants. */
   kill: () => Promise<void>;
   hasExited: () => boolean;
 }
@@ -63,7 +64,7 @@ export async function startProcess(options: ProcessOptions): Promise<RunningProc
   });
 
   async function kill(): Promise<void> {
-    child.kill('SIGKILL');
+    if (!hasExited && child.pid !== undefined) killProcessTree(child.pid);
     await exit;
   }
 
