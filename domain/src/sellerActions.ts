@@ -4,6 +4,7 @@ import type { BillingActions } from './billing';
 import type { BroadcastActions } from './broadcasts';
 import type { ChannelActions } from './channels';
 import type { ChatActions } from './chat';
+import type { CommonActions } from './common';
 import type { CustomDomainActions } from './customDomains';
 import type { FulfillmentActions } from './fulfillment';
 import type { MarketingActions } from './marketing';
@@ -19,7 +20,8 @@ import type { StoreActions } from './stores';
 import type { ViewerActions } from './viewers';
 
 /** Every action of the `handleSellerRequest` callable, by name. */
-export type SellerActions = AlertActions &
+export type SellerActions = CommonActions &
+  AlertActions &
   AuthActions &
   BillingActions &
   BroadcastActions &

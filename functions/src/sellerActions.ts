@@ -1,4 +1,5 @@
 import type { SellerActions } from '@dangol/domain';
+import { emptyInputSchema } from './core/parseInput';
 import type { SellerActionTable } from './core/sellerAction';
 import { alertActions } from './alerts/actions';
 import { authActions } from './auth/actions';
@@ -19,6 +20,7 @@ import { storeActions } from './stores/actions';
 
 /** Every action of `handleSellerRequest`, each with its schema and required role. */
 export const SELLER_ACTIONS: SellerActionTable<SellerActions> = {
+  getServerTime: { requiredRole: 'signed_in', schema: emptyInputSchema, run: async () => ({}) },
   ...alertActions,
   ...authActions,
   ...billingActions,

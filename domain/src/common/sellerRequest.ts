@@ -19,6 +19,11 @@ export interface SellerResponse<Output = unknown> {
 /** The input or output of an action that has none. */
 export type EmptyObject = Record<string, never>;
 
+export interface CommonActions {
+  /** Does nothing. The caller wants the response's `serverTimeMs`. */
+  getServerTime: { input: EmptyObject; output: EmptyObject };
+}
+
 /** A refusal carries `{ code }` in the callable error's `details`. */
 export type CommonErrorCode =
   | 'unauthenticated'

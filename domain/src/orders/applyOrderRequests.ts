@@ -9,7 +9,7 @@ function applyOrderRequest(state: SalesState, request: OrderRequest, nowMs: numb
   if (!order) return { order: null, errorCode: 'not_found' };
   switch (request.type) {
     case 'transition':
-      return applyTransition(state, order, request.toState, request.actor, nowMs);
+      return applyTransition(state, order, request, nowMs);
     case 'payment':
       return applyPayment(state, order, request.amountKrw, nowMs);
     case 'refund':

@@ -140,6 +140,6 @@ export function applyPlacement(state: SalesState, request: PlacementRequest, now
   );
   // With nothing to pay, the order would otherwise wait for a payment and become overdue.
   return order.total_krw === 0
-    ? applyTransition(state, order, 'paid', BUYER_ACTOR, nowMs)
+    ? applyTransition(state, order, { toState: 'paid', actor: BUYER_ACTOR }, nowMs)
     : saveOrder(state, order);
 }

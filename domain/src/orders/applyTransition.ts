@@ -1,7 +1,7 @@
 import { applyStockDelta } from '../products';
 import { awardInvitePoints, reverseOrderPoints } from './applyPoints';
-import type { Order, OrderActor, OrderState } from './order';
-import type { OrderResult, SalesState } from './orderRequest';
+import type { Order } from './order';
+import type { OrderResult, SalesState, TransitionRequest } from './orderRequest';
 import { canTransitionOrder, isPaymentReceived } from './orderState';
 
 export function saveOrder(state: SalesState, order: Order): OrderResult {
@@ -31,13 +31,14 @@ function restoreStock(state: SalesState, order: Order): void {
 export function applyTransition(
   state: SalesState,
   order: Order,
-  toState: OrderState,
-  actor: OrderActor,
+  { toState, expectedState = order.state, actor }: Omit<TransitionRequest, 'type' | 'orderId'>,
   nowMs: number,
 ): OrderResult {
   // Two people may tap the same button at once, and a client may retry. Both already have what they asked for.
   if (order.state === toState) return { order, errorCode: null };
-  if (!canTransitionOrder(order.state, toState)) return { order, errorCode: `order_is_${order.state}` };
+  if (order.state !== expectedState || !canTransitionOrder(order.state, toState)) {
+    return { order, errorCode: `order_is_${order.state}` };
+  }
 
   const changedOrder: Order = {
     ...order,
@@ -62,7 +63,12 @@ export function applyTransition(
 export function applyPayment(state: SalesState, order: Order, amountKrw: number, nowMs: number): OrderResult {
   if (amountKrw !== order.total_krw) return { order, errorCode: 'payment_amount_mismatch' };
   if (order.state === 'pending')
-    return applyTransition(state, order, 'paid', { kind: 'payment_webhook', name: null }, nowMs);
+    return applyTransition(
+      state,
+      order,
+      { toState: 'paid', actor: { kind: 'payment_webhook', name: null } },
+      nowMs,
+    );
   if (order.state === 'cancelled' && order.refund_status === 'none')
     return saveOrder(state, { ...order, refund_status: 'due' });
   return { order, errorCode: null };

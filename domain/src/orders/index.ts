@@ -27,7 +27,7 @@ export interface OrderTransitionFailure {
 export interface OrderActions {
   /** An order that is already in `toState` counts as a success, which makes a retry harmless. */
   transitionOrders: {
-    input: { orderIds: string[]; toState: OrderState };
+    input: { orderIds: string[]; toState: OrderState; expectedState?: OrderState };
     output: { failures: OrderTransitionFailure[] };
   };
   markOrderRefunded: { input: { orderId: string }; output: EmptyObject };

@@ -25,6 +25,8 @@ export interface TransitionRequest {
   type: 'transition';
   orderId: string;
   toState: OrderState;
+  /** When set, an order that has since moved to another state is refused. */
+  expectedState?: OrderState;
   actor: OrderActor;
 }
 

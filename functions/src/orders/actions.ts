@@ -11,6 +11,7 @@ export const orderActions: SellerActionTable<OrderActions> = {
     schema: z.object({
       orderIds: z.array(documentIdSchema).min(1).max(MAX_TRANSITION_BATCH_SIZE),
       toState: z.enum(ORDER_STATES),
+      expectedState: z.enum(ORDER_STATES).optional(),
     }),
     run: transitionOrders,
   },

@@ -30,6 +30,19 @@ describe('transitionOrders', () => {
     expect(failures).toEqual([{ orderId: order.id, orderNumber: order.number, code: `order_is_${state}` }]);
   });
 
+  it('does not cancel an order as unpaid once it has been paid', async () => {
+    const shop = await createTestShop();
+    const order = await shop.placeOrder({ state: 'paid' });
+
+    const { failures } = await shop.callAction(shop.owner, 'transitionOrders', {
+      orderIds: [order.id],
+      toState: 'cancelled',
+      expectedState: 'pending',
+    });
+
+    expect(failures).toMatchObject([{ code: 'order_is_paid' }]);
+  });
+
   it('changes the other orders of a batch when one is refused', async () => {
     const shop = await createTestShop();
     const orders = [await shop.placeOrder({ state: 'cancelled' }), await shop.placeOrder({ state: 'paid' })];

@@ -8,7 +8,7 @@ type Action = OrderActions['transitionOrders'];
 export async function transitionOrders(
   context: ServerContext,
   caller: StaffCaller,
-  { orderIds, toState }: Action['input'],
+  { orderIds, ...transition }: Action['input'],
 ): Promise<Action['output']> {
   const actor: OrderActor = { kind: 'staff', name: caller.staffName };
   const failuresPerOrder = await Promise.all(
@@ -16,7 +16,7 @@ export async function transitionOrders(
       const { order, errorCode } = await submitOrderRequest(context, caller.storeId, {
         type: 'transition',
         orderId,
-        toState,
+        ...transition,
         actor,
       });
       return errorCode === null ? [] : [{ orderId, orderNumber: order?.number ?? null, code: errorCode }];

@@ -1,4 +1,5 @@
 import { getBillingStatus, MINUTE_MS, type BillingStatus } from '@dangol/domain';
+import { createBroadcastListQuery } from '../broadcasts/useBroadcastLists';
 import { useDocument, useQuery } from '../useQuery';
 import { useServerNow } from '../useServerNow';
 import { useStore } from '../useSession';
@@ -16,9 +17,7 @@ export function usePlanOverview(): PlanOverview {
   const nowMs = useServerNow(MINUTE_MS);
   const subscription = useDocument('subscriptions', store.id).document;
   const recentBroadcasts = useQuery({
-    collection: 'broadcasts',
-    filters: [['state', '==', 'ended']],
-    orderBy: [['scheduled_at', 'desc']],
+    ...createBroadcastListQuery('ended'),
     limit: RECENT_BROADCAST_COUNT,
   }).documents;
   return {
