@@ -12,6 +12,54 @@ import { Card } from './Card';
 import { ConfirmDialog } from './ConfirmDialog';
 import { Screen, type ScreenProps } from './Screen';
 
+interface FormSubmitBarProps {
+  form: FormStatus;
+  label?: string;
+  variant?: ButtonVariant;
+  isDisabled?: boolean;
+}
+
+export function FormSubmitBar({
+  form,
+  label,
+  variant,
+  isDisabled = false,
+}: FormSubmitBarProps): ReactElement {
+  const { common } = useStrings();
+  const isOffline = useIsOffline();
+  return (
+    <>
+      {form.submitError ? <Banner tone="danger" message={form.submitError} /> : null}
+      <Button
+        label={label ?? common.save}
+        variant={variant}
+        isLoading={form.isSubmitting}
+        isDisabled={isDisabled || isOffline}
+        onPress={form.submit}
+      />
+    </>
+  );
+}
+
+export function DiscardDialog(dialogProps: {
+  isVisible: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}): ReactElement {
+  const { common } = useStrings();
+  return (
+    <ConfirmDialog
+      {...dialogProps}
+      icon="create-outline"
+      title={common.discardTitle}
+      message={common.discardMessage}
+      cancelLabel={common.keepEditing}
+      confirmLabel={common.discard}
+      isDestructive
+    />
+  );
+}
+
 interface FormScreenProps extends Omit<ScreenProps, 'footer'> {
   form: FormStatus;
   submitLabel?: string;
@@ -34,8 +82,6 @@ export function FormScreen({
   ...screenProps
 }: FormScreenProps): ReactElement {
   const navigation = useNavigation();
-  const { common } = useStrings();
-  const isOffline = useIsOffline();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   // A submit handler navigates away while `isSubmitting` is still true, so it is never prompted.
@@ -54,26 +100,18 @@ export function FormScreen({
         {...screenProps}
         footer={
           <>
-            {form.submitError ? <Banner tone="danger" message={form.submitError} /> : null}
-            <Button
-              label={submitLabel ?? common.save}
+            <FormSubmitBar
+              form={form}
+              label={submitLabel}
               variant={submitVariant}
-              isLoading={form.isSubmitting}
-              isDisabled={isSubmitDisabled || isOffline}
-              onPress={form.submit}
+              isDisabled={isSubmitDisabled}
             />
             {footerAccessory}
           </>
         }
       />
-      <ConfirmDialog
+      <DiscardDialog
         isVisible={blockedAction !== null}
-        icon="create-outline"
-        title={common.discardTitle}
-        message={common.discardMessage}
-        cancelLabel={common.keepEditing}
-        confirmLabel={common.discard}
-        isDestructive
         onConfirm={discardEdits}
         onCancel={() => setBlockedAction(null)}
       />

@@ -16,6 +16,7 @@ export * from './ErrorBoundary';
 export * from './ErrorState';
 export * from './Field';
 export * from './FormScreen';
+export * from './FormSheet';
 export * from './Header';
 export * from './HeroCard';
 export * from './Icon';

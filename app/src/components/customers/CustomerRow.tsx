@@ -1,0 +1,48 @@
+import { formatWon, type Member } from '@dangol/domain';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants';
+import { useStrings } from '../../hooks/useStrings';
+import { AppText, Card, Pill } from '../common';
+import { CustomerAvatar } from './CustomerAvatar';
+
+const REGULAR_ORDER_COUNT = 3;
+
+export const CustomerRow = memo(function CustomerRow({ member }: { member: Member }): ReactElement {
+  const navigation = useNavigation();
+  const { customers } = useStrings();
+  return (
+    <Card onPress={() => navigation.navigate('CustomerDetail', { memberId: member.id })} style={styles.row}>
+      <CustomerAvatar name={member.name} />
+      <View style={styles.texts}>
+        <View style={styles.nameRow}>
+          <AppText variant="subtitle" numberOfLines={1} style={styles.name}>
+            {member.name}
+          </AppText>
+          {member.paid_order_count >= REGULAR_ORDER_COUNT && <Pill label={customers.regular} tone="accent" />}
+        </View>
+        <AppText
+          variant="caption"
+          color="secondary"
+          numberOfLines={1}
+        >{`${member.phone_masked} · ${customers.paidOrderCount(member.paid_order_count)}`}</AppText>
+      </View>
+      <View>
+        <AppText variant="subtitle" weight="bold" color="primary" align="right">
+          {formatWon(member.total_spent_krw)}
+        </AppText>
+        <AppText variant="caption" color={member.points < 0 ? 'danger' : 'secondary'} align="right">
+          {customers.points(member.points)}
+        </AppText>
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1, gap: 2 },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  name: { flexShrink: 1 },
+});
