@@ -1,15 +1,21 @@
 import { formatWon } from '@dangol/domain';
 import { useState, type ReactElement } from 'react';
-import { useAppSelector } from '../../hooks/useAppState';
+import { useBroadcastTotals } from '../../hooks/console/useOrderFeed';
 import { useSellerAction } from '../../hooks/useSellerAction';
 import { useStrings } from '../../hooks/useStrings';
-import { selectTotals } from '../../state/console/orderSelectors';
 import { Banner, Button, ConfirmDialog } from '../common';
 
-function TotalsSoFar(): ReactElement {
-  const totals = useAppSelector(selectTotals);
-  const message = useStrings().console.end.totals(totals.order_count, formatWon(totals.net_krw));
-  return <Banner tone="primary" icon="wallet-outline" message={message} />;
+function TotalsSoFar(): ReactElement | null {
+  const { end } = useStrings().console;
+  const totals = useBroadcastTotals();
+  if (!totals) return null;
+  return (
+    <Banner
+      tone="primary"
+      icon="wallet-outline"
+      message={end.totals(totals.order_count, formatWon(totals.net_krw))}
+    />
+  );
 }
 
 /** The screen moves to the settlement when the broadcast document says `ended`, whoever ended it. */

@@ -2,10 +2,9 @@ import type { Broadcast, ChatFilter } from '@dangol/domain';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useConsoleFeeds } from '../../hooks/console/useConsoleFeeds';
-import { useAppSelector } from '../../hooks/useAppState';
+import { usePaidOrderIds } from '../../hooks/console/useOrderFeed';
 import { useIsKeyboardVisible } from '../../hooks/useKeyboard';
 import { useStrings } from '../../hooks/useStrings';
-import { selectPaidOrderIds } from '../../state/console/orderSelectors';
 import { ConnectionBar, Tabs } from '../common';
 import { ChatPanel } from './chat/ChatPanel';
 import { ConsoleHeader } from './ConsoleHeader';
@@ -30,7 +29,7 @@ function ConsoleTabs({
   onChange: (tab: ConsoleTab) => void;
 }): ReactElement {
   const { tabs } = useStrings().console;
-  const paidCount = useAppSelector((state) => selectPaidOrderIds(state).length);
+  const paidCount = usePaidOrderIds().length;
   return (
     <Tabs<ConsoleTab>
       value={tab}

@@ -7,11 +7,13 @@ import { EMPTY_FEED_SOURCE, toFeedSource, type FeedSource } from './feedSource';
 export const CHAT_WINDOW_SIZE = 200;
 export const CHAT_PAGE_SIZE = 50;
 
+export type OlderPageStatus = 'available' | 'loading' | 'failed' | 'none';
+
 /** The rows on screen while the seller touches the list or has scrolled up. */
 interface HeldChat {
   messages: ChatMessage[];
   newCount: number;
-  olderPage: 'available' | 'loading' | 'failed' | 'none';
+  olderPage: OlderPageStatus;
 }
 
 /** Every list of messages is newest first. */

@@ -1,9 +1,8 @@
 import { getSocialChatSources, type Broadcast, type ChatFilter } from '@dangol/domain';
 import type { ReactElement } from 'react';
 import { useChatRelays } from '../../../hooks/console/useBroadcastHealth';
-import { useQuery } from '../../../hooks/useQuery';
+import { useOpenQuestionCount } from '../../../hooks/console/useChatFeed';
 import { useStrings } from '../../../hooks/useStrings';
-import { buildChatQuery } from '../../../state/console/chatThunks';
 import { ChipRow } from '../../common';
 
 interface ChatFilterChipsProps {
@@ -18,11 +17,7 @@ export function ChatFilterChips({ broadcast, filter, onChange }: ChatFilterChips
     console: { chat },
   } = useStrings();
   const relays = useChatRelays(broadcast.id);
-  // Its own listener, because a busy chat pushes an unanswered question out of the feed within seconds.
-  const questions = useQuery(buildChatQuery(broadcast.id, 'questions'), { isCached: false }).documents;
-  const openQuestionCount = questions.filter(
-    (message) => message.is_question && !message.is_answered && !message.hidden,
-  ).length;
+  const openQuestionCount = useOpenQuestionCount(broadcast.id);
 
   const platformOptions = getSocialChatSources(broadcast.store_id, broadcast.target_channel_ids).map(
     (source) => {

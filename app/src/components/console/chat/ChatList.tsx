@@ -1,16 +1,13 @@
 import type { Broadcast, ChatFilter, ChatMessage } from '@dangol/domain';
-import { useEffect, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 import { darkTheme, MIN_TOUCH_SIZE } from '../../../constants';
 import { useFeedQueryState } from '../../../hooks/console/useFeedQueryState';
 import { useListHold } from '../../../hooks/console/useListHold';
 import { useChatMutes } from '../../../hooks/console/useMutedViewers';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useAppState';
+import { useChatMessages, useNewMessageCount, useOlderMessages } from '../../../hooks/console/useChatFeed';
+import { useQueuedReplies } from '../../../hooks/console/useReplies';
 import { useStrings } from '../../../hooks/useStrings';
-import { chatHoldChanged } from '../../../state/console/chatFeed';
-import { selectShownMessages } from '../../../state/console/chatSelectors';
-import { loadOlderMessages } from '../../../state/console/chatThunks';
 import { Button } from '../../common';
 import { FeedPlaceholder } from '../FeedPlaceholder';
 import { NewRowsButton } from '../NewRowsButton';
@@ -22,10 +19,9 @@ import { ReplyRow } from './ReplyRow';
 const HOLD_RELEASE_DELAY_MS = 700;
 
 function OlderPageStatus(): ReactElement | null {
-  const dispatch = useAppDispatch();
   const strings = useStrings();
-  const olderPage = useAppSelector((state) => state.console.chatFeed.held?.olderPage);
-  if (olderPage === 'loading') {
+  const { status, load } = useOlderMessages();
+  if (status === 'loading') {
     return (
       <ActivityIndicator
         color={darkTheme.secondary}
@@ -34,20 +30,20 @@ function OlderPageStatus(): ReactElement | null {
       />
     );
   }
-  if (olderPage !== 'failed') return null;
+  if (status !== 'failed') return null;
   return (
     <Button
       label={strings.console.chat.olderFailed}
       icon="refresh"
       variant="link"
       size="small"
-      onPress={() => void dispatch(loadOlderMessages())}
+      onPress={load}
     />
   );
 }
 
 function NewMessagesButton({ onPress }: { onPress: () => void }): ReactElement {
-  const newCount = useAppSelector((state) => state.console.chatFeed.held?.newCount ?? 0);
+  const newCount = useNewMessageCount();
   return <NewRowsButton newCount={newCount} edge="bottom" onPress={onPress} />;
 }
 
@@ -59,24 +55,16 @@ interface ChatListProps {
 
 /** Inverted, so that offset 0 is the newest message and following the chat needs no scrolling. */
 export function ChatList({ broadcast, filter, onRetry }: ChatListProps): ReactElement {
-  const dispatch = useAppDispatch();
   const { chat } = useStrings().console;
   const query = useFeedQueryState('chatFeed', onRetry);
-  const messages = useAppSelector(selectShownMessages);
-  const queuedReplies = useAppSelector(
-    (state) => state.console.replyQueue.replies.filter((reply) => reply.broadcastId === broadcast.id),
-    shallowEqual,
-  );
-  const mutedMemberIds = new Set<string | null>(useChatMutes().map((mute) => mute.member_id));
   const hold = useListHold(HOLD_RELEASE_DELAY_MS);
+  const messages = useChatMessages(hold.isHeld);
+  const loadOlderMessages = useOlderMessages().load;
+  const queuedReplies = useQueuedReplies(broadcast.id);
+  const mutedMemberIds = new Set<string | null>(useChatMutes().map((mute) => mute.member_id));
+
   const listRef = useRef<FlatList<ChatMessage>>(null);
   const newestReplyId = queuedReplies.findLast((reply) => reply.status === 'queued')?.replyId;
-
-  useLayoutEffect(() => {
-    if (!hold.isHeld) return undefined;
-    dispatch(chatHoldChanged(true));
-    return () => void dispatch(chatHoldChanged(false));
-  }, [dispatch, hold.isHeld]);
 
   useEffect(() => {
     if (newestReplyId) listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -120,7 +108,7 @@ export function ChatList({ broadcast, filter, onRetry }: ChatListProps): ReactEl
           </View>
         }
         ListFooterComponent={OlderPageStatus}
-        onEndReached={() => void dispatch(loadOlderMessages())}
+        onEndReached={loadOlderMessages}
         onScroll={hold.onScroll}
         scrollEventThrottle={32}
         windowSize={5}

@@ -1,7 +1,7 @@
 import type { Broadcast, ChatFilter } from '@dangol/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppSelector } from '../../../hooks/useAppState';
+import { useSelectedMessage } from '../../../hooks/console/useReplies';
 import { ConsoleNotices } from '../status/ConsoleNotices';
 import { ChatFilterChips } from './ChatFilterChips';
 import { ChatList } from './ChatList';
@@ -26,7 +26,7 @@ export function ChatPanel({
   onOpenProducts,
   onRetry,
 }: ChatPanelProps): ReactElement {
-  const selectedMessage = useAppSelector((state) => state.console.composer.selectedMessage);
+  const selectedMessage = useSelectedMessage();
   return (
     <>
       {/* Above the list, whose rows are anchored to its bottom and so stay still when a notice appears. */}

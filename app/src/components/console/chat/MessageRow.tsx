@@ -2,10 +2,9 @@ import type { ChatMessage } from '@dangol/domain';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { darkTheme, MIN_TOUCH_SIZE, radius, spacing, tones } from '../../../constants';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useAppState';
+import { useMessageVisibility } from '../../../hooks/console/useChatFeed';
+import { useMessageSelection } from '../../../hooks/console/useReplies';
 import { useStrings } from '../../../hooks/useStrings';
-import { selectIsMessageHidden } from '../../../state/console/chatSelectors';
-import { messageSelected } from '../../../state/console/composerSlice';
 import { AppText, Touchable } from '../../common';
 import { SourceTag } from './SourceTag';
 
@@ -16,10 +15,9 @@ interface MessageRowProps {
 
 /** A viewer's message. It keeps its height when hidden, muted or answered, so that no other row moves. */
 export const MessageRow = memo(function MessageRow({ message, isMuted }: MessageRowProps): ReactElement {
-  const dispatch = useAppDispatch();
   const { chat } = useStrings().console;
-  const isHidden = useAppSelector((state) => selectIsMessageHidden(state, message));
-  const isSelected = useAppSelector((state) => state.console.composer.selectedMessage?.id === message.id);
+  const { isHidden } = useMessageVisibility(message);
+  const { isSelected, toggleSelected } = useMessageSelection(message);
   const isOpenQuestion = message.is_question && !message.is_answered && !isHidden;
   const isAnsweredQuestion = message.is_question && message.is_answered;
   const notes = [isHidden && chat.hidden, isMuted && chat.muted, isAnsweredQuestion && chat.answered].filter(
@@ -30,7 +28,7 @@ export const MessageRow = memo(function MessageRow({ message, isMuted }: Message
     <Touchable
       accessibilityHint={chat.selectHint}
       testID="chat-message"
-      onPress={() => dispatch(messageSelected(isSelected ? null : message))}
+      onPress={toggleSelected}
       style={[styles.row, isSelected && styles.selectedRow]}
     >
       {isOpenQuestion && <View style={styles.questionMarker} />}

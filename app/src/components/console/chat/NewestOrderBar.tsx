@@ -5,10 +5,9 @@ import { colors, darkTheme, MIN_TOUCH_SIZE, spacing } from '../../../constants';
 import { useHeldValue } from '../../../hooks/console/useHeldValue';
 import { useListHold } from '../../../hooks/console/useListHold';
 import { useOrderTransition } from '../../../hooks/console/useOrderTransition';
-import { useAppSelector } from '../../../hooks/useAppState';
+import { useFeedOrder, useNewestOrderId } from '../../../hooks/console/useOrderFeed';
 import { useIsOffline } from '../../../hooks/useConnection';
 import { useStrings } from '../../../hooks/useStrings';
-import { selectIsOrderInFlight, selectOrders, selectOrdersById } from '../../../state/console/orderSelectors';
 import { AppText, Icon, OrderStatePill, Touchable } from '../../common';
 import { getForwardTransition } from '../orders/getForwardTransition';
 import { ActionBar } from './ActionBar';
@@ -21,10 +20,8 @@ export function NewestOrderBar(): ReactElement {
   const isOffline = useIsOffline();
   const transitionOrders = useOrderTransition();
   const hold = useListHold(HOLD_RELEASE_DELAY_MS);
-  const newestOrderId = useAppSelector((state) => selectOrders(state)[0]?.id ?? '');
-  const orderId = useHeldValue(newestOrderId, hold.isHeld);
-  const order = useAppSelector((state) => selectOrdersById(state).get(orderId));
-  const isInFlight = useAppSelector((state) => selectIsOrderInFlight(state, orderId));
+  const orderId = useHeldValue(useNewestOrderId(), hold.isHeld);
+  const { order, isInFlight } = useFeedOrder(orderId);
 
   if (!order) {
     return (

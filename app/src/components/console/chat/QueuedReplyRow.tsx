@@ -1,10 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { useAppDispatch } from '../../../hooks/useAppState';
+import { useQueuedReplyActions, type QueuedReply } from '../../../hooks/console/useReplies';
 import { useIsOffline } from '../../../hooks/useConnection';
 import { useStrings } from '../../../hooks/useStrings';
 import { getErrorMessage } from '../../../locales';
-import type { QueuedReply } from '../../../state/console/replyQueueSlice';
-import { discardQueuedReply, retryQueuedReply } from '../../../state/console/replyThunks';
 import { AppText, Button, IconButton } from '../../common';
 import { ReplyBubble } from './ReplyBubble';
 
@@ -14,26 +12,17 @@ export const QueuedReplyRow = memo(function QueuedReplyRow({
 }: {
   queuedReply: QueuedReply;
 }): ReactElement {
-  const dispatch = useAppDispatch();
   const strings = useStrings();
   const { reply } = strings.console;
   const isOffline = useIsOffline();
   const { replyId, status, errorCode } = queuedReply;
+  const { retry, discard } = useQueuedReplyActions(replyId);
   const shownStatus = status === 'queued' && !isOffline ? 'sending' : status;
 
   const actions = (
     <>
-      <Button
-        label={strings.common.retry}
-        variant="link"
-        size="small"
-        onPress={() => void dispatch(retryQueuedReply(replyId))}
-      />
-      <IconButton
-        icon="trash-outline"
-        label={reply.discard}
-        onPress={() => dispatch(discardQueuedReply(replyId))}
-      />
+      <Button label={strings.common.retry} variant="link" size="small" onPress={retry} />
+      <IconButton icon="trash-outline" label={reply.discard} onPress={discard} />
     </>
   );
   return (

@@ -1,12 +1,9 @@
-import { countCharacters, validateChatBody, type Broadcast } from '@dangol/domain';
+import { countCharacters, type Broadcast } from '@dangol/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { darkTheme, MIN_TOUCH_SIZE, spacing } from '../../../constants';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useAppState';
+import { useReplyDraft, useSelectedMessage } from '../../../hooks/console/useReplies';
 import { useStrings } from '../../../hooks/useStrings';
-import { playHaptic } from '../../../lib/haptics';
-import { draftChanged } from '../../../state/console/composerSlice';
-import { queueReply } from '../../../state/console/replyThunks';
 import { AppText, AppTextInput, IconButton } from '../../common';
 import { TemplatesSheet } from './TemplatesSheet';
 
@@ -16,29 +13,23 @@ interface ReplyComposerProps {
 }
 
 export function ReplyComposer({ broadcast, onOpenProducts }: ReplyComposerProps): ReactElement {
-  const dispatch = useAppDispatch();
   const { reply, chat, templates, products } = useStrings().console;
-  const { draft, selectedMessage } = useAppSelector((state) => state.console.composer);
+  const { draft, isTooLong, setDraft, send } = useReplyDraft(broadcast.id);
+  const selectedMessage = useSelectedMessage();
   const [isPickingTemplate, setIsPickingTemplate] = useState(false);
   const isLive = broadcast.state === 'live';
-  const errorCode = validateChatBody(draft);
   const label = selectedMessage
     ? reply.toAuthor(selectedMessage.author_name || chat.unknownAuthor)
     : reply.toAll;
 
-  function sendReply(): void {
-    playHaptic(errorCode ? 'error' : 'selection');
-    if (!errorCode) void dispatch(queueReply(broadcast.id, draft.trim(), selectedMessage));
-  }
-
   function insertTemplate(template: string): void {
-    dispatch(draftChanged(draft.trim() === '' ? template : `${draft.trimEnd()} ${template}`));
+    setDraft(draft.trim() === '' ? template : `${draft.trimEnd()} ${template}`);
     setIsPickingTemplate(false);
   }
 
   return (
     <View style={styles.composer}>
-      {errorCode === 'chat_message_too_long' && (
+      {isTooLong && (
         <AppText variant="caption" color="danger" role="alert" align="right">
           {reply.tooLong(countCharacters(draft.trim()))}
         </AppText>
@@ -57,8 +48,8 @@ export function ReplyComposer({ broadcast, onOpenProducts }: ReplyComposerProps)
             placeholder={label}
             value={draft}
             editable={isLive}
-            onChangeText={(text) => dispatch(draftChanged(text))}
-            onSubmitEditing={sendReply}
+            onChangeText={setDraft}
+            onSubmitEditing={send}
             submitBehavior="submit"
             returnKeyType="send"
           />
@@ -68,13 +59,7 @@ export function ReplyComposer({ broadcast, onOpenProducts }: ReplyComposerProps)
             onPress={() => setIsPickingTemplate(true)}
           />
         </View>
-        <IconButton
-          icon="arrow-up"
-          variant="accent"
-          label={reply.send}
-          isDisabled={!isLive}
-          onPress={sendReply}
-        />
+        <IconButton icon="arrow-up" variant="accent" label={reply.send} isDisabled={!isLive} onPress={send} />
       </View>
       <TemplatesSheet
         isVisible={isPickingTemplate}

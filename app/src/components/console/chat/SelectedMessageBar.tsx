@@ -2,34 +2,17 @@ import type { ChatMessage } from '@dangol/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useChatMutes, useMuteAction } from '../../../hooks/console/useMutedViewers';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useAppState';
+import { useMessageVisibility } from '../../../hooks/console/useChatFeed';
+import { useMessageSelection } from '../../../hooks/console/useReplies';
 import { useIsOffline } from '../../../hooks/useConnection';
 import { useStrings } from '../../../hooks/useStrings';
-import { getErrorCode } from '../../../lib/appError';
-import { getErrorMessage } from '../../../locales';
-import { selectIsMessageHidden } from '../../../state/console/chatSelectors';
-import { setMessageHidden } from '../../../state/console/chatThunks';
-import { messageSelected } from '../../../state/console/composerSlice';
-import { AppText, Button, IconButton, showToast } from '../../common';
+import { AppText, Button, IconButton } from '../../common';
 import { ActionBar } from './ActionBar';
 
 function HideButton({ message }: { message: ChatMessage }): ReactElement {
-  const dispatch = useAppDispatch();
-  const strings = useStrings();
-  const { chat } = strings.console;
+  const { chat } = useStrings().console;
   const isOffline = useIsOffline();
-  const isHidden = useAppSelector((state) => selectIsMessageHidden(state, message));
-
-  function toggleHidden(): void {
-    const isPlatformMessage = message.source !== 'store';
-    dispatch(setMessageHidden(message.id, !isHidden)).then(
-      () => {
-        if (isPlatformMessage && !isHidden)
-          showToast(chat.hiddenOnPlatform(strings.common.channelNames[message.source]), 'info');
-      },
-      (error: unknown) => showToast(getErrorMessage(strings, getErrorCode(error)), 'error'),
-    );
-  }
+  const { isHidden, toggleHidden } = useMessageVisibility(message);
 
   return (
     <Button
@@ -59,7 +42,7 @@ function MuteButton({ memberId, memberName }: { memberId: string; memberName: st
 
 /** Quotes the message that the reply box addresses, and offers its moderation. */
 export function SelectedMessageBar({ message }: { message: ChatMessage }): ReactElement {
-  const dispatch = useAppDispatch();
+  const { toggleSelected } = useMessageSelection(message);
   const { chat } = useStrings().console;
   return (
     <ActionBar>
@@ -75,7 +58,7 @@ export function SelectedMessageBar({ message }: { message: ChatMessage }): React
       {message.member_id !== null && (
         <MuteButton memberId={message.member_id} memberName={message.author_name} />
       )}
-      <IconButton icon="close" label={chat.deselect} onPress={() => dispatch(messageSelected(null))} />
+      <IconButton icon="close" label={chat.deselect} onPress={toggleSelected} />
     </ActionBar>
   );
 }

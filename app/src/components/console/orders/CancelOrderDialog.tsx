@@ -1,9 +1,8 @@
 import { formatWon, isPaymentReceived } from '@dangol/domain';
 import type { ReactElement } from 'react';
 import { useOrderTransition } from '../../../hooks/console/useOrderTransition';
-import { useAppSelector } from '../../../hooks/useAppState';
+import { useFeedOrder } from '../../../hooks/console/useOrderFeed';
 import { useStrings } from '../../../hooks/useStrings';
-import { selectOrdersById } from '../../../state/console/orderSelectors';
 import { ConfirmDialog } from '../../common';
 
 /** Reads the live order, so that a payment that arrives while the dialog is open changes its warning. */
@@ -16,7 +15,7 @@ export function CancelOrderDialog({
 }): ReactElement | null {
   const { orders } = useStrings().console;
   const transitionOrders = useOrderTransition();
-  const order = useAppSelector((state) => selectOrdersById(state).get(orderId));
+  const { order } = useFeedOrder(orderId);
   if (!order) return null;
 
   function cancelOrder(): void {

@@ -4,11 +4,10 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { darkTheme, radius, spacing } from '../../../constants';
 import { useOrderTransition } from '../../../hooks/console/useOrderTransition';
-import { useAppSelector } from '../../../hooks/useAppState';
+import { useFeedOrder } from '../../../hooks/console/useOrderFeed';
 import { useIsOffline } from '../../../hooks/useConnection';
 import { useStrings } from '../../../hooks/useStrings';
 import type { Strings } from '../../../locales';
-import { selectIsOrderInFlight, selectOrdersById } from '../../../state/console/orderSelectors';
 import { AppText, Button, OrderStatePill, Thumbnail, Touchable } from '../../common';
 import { getForwardTransition } from './getForwardTransition';
 
@@ -40,8 +39,7 @@ export const OrderCard = memo(function OrderCard({
   const navigation = useNavigation();
   const strings = useStrings();
   const transitionOrders = useOrderTransition();
-  const order = useAppSelector((state) => selectOrdersById(state).get(orderId));
-  const isInFlight = useAppSelector((state) => selectIsOrderInFlight(state, orderId));
+  const { order, isInFlight } = useFeedOrder(orderId);
   const isDisabled = useIsOffline() || isInFlight;
   if (!order) return null;
 

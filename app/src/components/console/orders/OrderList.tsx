@@ -4,9 +4,8 @@ import { spacing } from '../../../constants';
 import { useFeedQueryState } from '../../../hooks/console/useFeedQueryState';
 import { useHeldValue } from '../../../hooks/console/useHeldValue';
 import { useListHold } from '../../../hooks/console/useListHold';
-import { useAppSelector } from '../../../hooks/useAppState';
+import { useFeedOrders } from '../../../hooks/console/useOrderFeed';
 import { useStrings } from '../../../hooks/useStrings';
-import { selectOrders } from '../../../state/console/orderSelectors';
 import { FeedPlaceholder } from '../FeedPlaceholder';
 import { NewRowsButton } from '../NewRowsButton';
 import { CancelOrderDialog } from './CancelOrderDialog';
@@ -27,7 +26,7 @@ interface OrderRowLayout {
 export function OrderList({ filter, onRetry }: { filter: OrderFilter; onRetry: () => void }): ReactElement {
   const { orders: strings } = useStrings().console;
   const query = useFeedQueryState('orderFeed', onRetry);
-  const orders = useAppSelector(selectOrders);
+  const orders = useFeedOrders();
   const hold = useListHold(HOLD_RELEASE_DELAY_MS);
   const listRef = useRef<FlatList<OrderRowLayout>>(null);
   const [cancellingOrderId, setCancellingOrderId] = useState<string | null>(null);

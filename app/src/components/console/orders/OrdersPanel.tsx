@@ -3,14 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../constants';
 import { useOrderTransition } from '../../../hooks/console/useOrderTransition';
-import { useAppSelector } from '../../../hooks/useAppState';
+import {
+  useBroadcastTotals,
+  usePaidOrderIds,
+  usePendingOrderCount,
+} from '../../../hooks/console/useOrderFeed';
 import { useIsOffline } from '../../../hooks/useConnection';
 import { useStrings } from '../../../hooks/useStrings';
-import {
-  selectPaidOrderIds,
-  selectPendingOrderCount,
-  selectTotals,
-} from '../../../state/console/orderSelectors';
 import { Button, ChipRow } from '../../common';
 import { ConsoleNotices } from '../status/ConsoleNotices';
 import { OrderList, type OrderFilter } from './OrderList';
@@ -26,9 +25,9 @@ function OrderFilterChips({
     common,
     console: { orders },
   } = useStrings();
-  const orderCount = useAppSelector((state) => selectTotals(state).order_count);
-  const paidCount = useAppSelector((state) => selectPaidOrderIds(state).length);
-  const pendingCount = useAppSelector(selectPendingOrderCount);
+  const orderCount = useBroadcastTotals()?.order_count;
+  const paidCount = usePaidOrderIds().length;
+  const pendingCount = usePendingOrderCount();
   return (
     <ChipRow<OrderFilter>
       value={filter}
@@ -44,7 +43,7 @@ function OrderFilterChips({
 
 function ConfirmAllButton(): ReactElement {
   const { orders } = useStrings().console;
-  const paidOrderIds = useAppSelector(selectPaidOrderIds);
+  const paidOrderIds = usePaidOrderIds();
   const transitionOrders = useOrderTransition();
   const isOffline = useIsOffline();
   return (

@@ -2,10 +2,9 @@ import { formatInteger, formatWon, getPriceRange, isProductPublic, type Product 
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { lightTheme, radius, spacing } from '../../../constants';
-import { useAppSelector } from '../../../hooks/useAppState';
+import { useSoldCount } from '../../../hooks/console/useOrderFeed';
 import { useIsOffline } from '../../../hooks/useConnection';
 import { useStrings } from '../../../hooks/useStrings';
-import { selectSoldCount } from '../../../state/console/orderSelectors';
 import { AppText, Button, Icon, Pill, Thumbnail, Touchable } from '../../common';
 
 interface DrawerProductRowProps {
@@ -25,7 +24,7 @@ export function DrawerProductRow({
 }: DrawerProductRowProps): ReactElement {
   const { products, stock } = useStrings().console;
   const isOffline = useIsOffline();
-  const soldCount = useAppSelector((state) => selectSoldCount(state, product.id));
+  const soldCount = useSoldCount(product.id);
   const priceText = formatWon(getPriceRange(product).minKrw);
 
   function renderTrailing(): ReactElement {

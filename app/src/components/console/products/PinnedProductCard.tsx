@@ -2,10 +2,9 @@ import { formatInteger, formatWon, getPriceRange, isLowStock, type Product } fro
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { lightTheme, radius, spacing } from '../../../constants';
-import { useAppSelector } from '../../../hooks/useAppState';
+import { useSoldCount } from '../../../hooks/console/useOrderFeed';
 import { useIsOffline } from '../../../hooks/useConnection';
 import { useStrings } from '../../../hooks/useStrings';
-import { selectSoldCount } from '../../../state/console/orderSelectors';
 import {
   AppText,
   Button,
@@ -27,7 +26,7 @@ function PinnedDetails({
   isCompact: boolean;
 }): ReactElement {
   const { products } = useStrings().console;
-  const soldCount = useAppSelector((state) => selectSoldCount(state, product.id));
+  const soldCount = useSoldCount(product.id);
   const isSoldOut = product.stock === 0;
   const isStockUrgent = isSoldOut || isLowStock(product);
   return (

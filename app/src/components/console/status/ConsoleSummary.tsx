@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, spacing } from '../../../constants';
 import { useBroadcastHealth } from '../../../hooks/console/useBroadcastHealth';
-import { useAppSelector } from '../../../hooks/useAppState';
+import { useBroadcastTotals } from '../../../hooks/console/useOrderFeed';
 import { useStrings } from '../../../hooks/useStrings';
-import { selectTotals } from '../../../state/console/orderSelectors';
 import { AppText, Icon, Touchable } from '../../common';
 import { DestinationBadges } from './DestinationBadges';
 import { StreamThumbnail } from './StreamThumbnail';
@@ -18,11 +17,10 @@ export type SummarySize = 'full' | 'compact' | 'line';
 function Metrics({ size }: { size: SummarySize }): ReactElement {
   const { summary } = useStrings().console;
   const { status } = useBroadcastHealth();
-  const totals = useAppSelector(selectTotals);
-  const hasOrders = useAppSelector((state) => state.console.orderFeed.origin !== 'none');
+  const totals = useBroadcastTotals();
   const metrics = [
-    { id: 'net-sales', label: summary.netSales, value: hasOrders && formatWon(totals.net_krw) },
-    { id: 'order-count', label: summary.orders, value: hasOrders && formatInteger(totals.order_count) },
+    { id: 'net-sales', label: summary.netSales, value: totals && formatWon(totals.net_krw) },
+    { id: 'order-count', label: summary.orders, value: totals && formatInteger(totals.order_count) },
     { id: 'viewer-count', label: summary.viewers, value: status && formatInteger(status.viewer_count) },
   ];
   return (
@@ -30,7 +28,7 @@ function Metrics({ size }: { size: SummarySize }): ReactElement {
       {metrics.map(({ id, label, value }) => (
         <View key={id} style={size === 'full' ? undefined : styles.inlineMetric}>
           <AppText variant={size === 'full' ? 'metric' : 'subtitle'} weight="bold" testID={`console-${id}`}>
-            {value || UNKNOWN_VALUE}
+            {value ?? UNKNOWN_VALUE}
           </AppText>
           {(size === 'full' || id !== 'net-sales') && (
             <AppText variant="caption" color="secondary">
