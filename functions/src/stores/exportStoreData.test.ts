@@ -87,6 +87,14 @@ it.each([1992, 2300])('holds each of %i records once across pages', async (entry
   expect(new Set(data.point_ledger?.map(({ id }) => id)).size).toBe(entryCount);
 });
 
+it('closes a collection whose size is a multiple of the query limit', async () => {
+  const server = await createTestServer();
+  const { owner, store } = await insertStore(server.context);
+  await insertLedgerEntries(server, store.id, 500);
+
+  expect((await exportAllPages(server, owner)).data.point_ledger).toHaveLength(500);
+});
+
 it('ends a page early when its records are large', async () => {
   const server = await createTestServer();
   const { owner, store } = await insertStore(server.context);

@@ -34,6 +34,7 @@ const EXPORTED_COLLECTIONS = [
 
 type ExportedCollectionName = (typeof EXPORTED_COLLECTIONS)[number];
 
+const QUERY_LIMIT = 500;
 const MAX_PAGE_RECORDS = 2000;
 /** At three bytes for a Hangul character, this stays far below the callable response limit. */
 const MAX_PAGE_CHARACTERS = 2_000_000;
@@ -50,8 +51,8 @@ function serializeRecord(context: ServerContext, document: StoreDocument): strin
   );
 }
 
-/** Appends records of the cursor's collection to `page` until either runs out. Returns the next cursor. */
-async function appendSection(
+/** Appends one query's records after `cursor` to `page`, stopping early if that fills it. Returns the next cursor. */
+async function appendRecords(
   context: ServerContext,
   storeId: string,
   cursor: ExportCursor,
@@ -62,10 +63,9 @@ async function appendSection(
   if (!collectionName)
     throw new RequestError('invalid_request', `No such section: sectionIndex=${sectionIndex}`);
   let { lastDocumentId } = cursor;
-  const recordLimit = MAX_PAGE_RECORDS - page.recordCount;
   const query = queryStoreDocuments(context, collectionName, storeId)
     .orderBy(FieldPath.documentId())
-    .limit(recordLimit);
+    .limit(QUERY_LIMIT);
   const snapshot = await (lastDocumentId === null ? query : query.startAfter(lastDocumentId)).get();
 
   if (lastDocumentId === null) page.text += `,\n"${collectionName}": [`;
@@ -75,6 +75,7 @@ async function appendSection(
     lastDocumentId = document.id;
     if (isPageFull(page)) return { sectionIndex, lastDocumentId };
   }
+  if (snapshot.size === QUERY_LIMIT) return { sectionIndex, lastDocumentId };
   page.text += '\n]';
   return { sectionIndex: sectionIndex + 1, lastDocumentId: null };
 }
@@ -93,7 +94,7 @@ export async function exportStoreData(
   const page: ExportPage = { text: input.cursor ? '' : header, recordCount: 0, nextCursor: null };
   let cursor = input.cursor ?? { sectionIndex: 0, lastDocumentId: null };
   do {
-    cursor = await appendSection(context, caller.storeId, cursor, page);
+    cursor = await appendRecords(context, caller.storeId, cursor, page);
     if (cursor.sectionIndex === EXPORTED_COLLECTIONS.length) return { ...page, text: `${page.text}\n}\n` };
   } while (!isPageFull(page));
   return { ...page, nextCursor: cursor };

@@ -1,7 +1,7 @@
 import { BRAND_COLOR_PRESETS } from '@dangol/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, MIN_TOUCH_SIZE, radius } from '../../constants';
+import { colors, MIN_TOUCH_SIZE, radius, spacing } from '../../constants';
 import { useStrings } from '../../hooks/useStrings';
 import { Button, Field, Icon, TextField, Touchable } from '../common';
 
@@ -50,6 +50,7 @@ export function BrandColorField({ value, onChangeText, error }: BrandColorFieldP
           autoCapitalize="characters"
           autoCorrect={false}
           keyboardType="ascii-capable"
+          style={styles.code}
         />
       ) : (
         <Button
@@ -76,5 +77,6 @@ const styles = StyleSheet.create({
     borderColor: colors.transparent,
   },
   swatch: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+  code: { marginTop: spacing.sm },
   link: { alignSelf: 'flex-start', marginBottom: -10 },
 });

@@ -38,7 +38,7 @@ export function StoreSummaryCard(): ReactElement {
         <Button
           label={common.share}
           icon="share-outline"
-          variant="outline"
+          variant="tint"
           size="small"
           isDisabled={!url}
           onPress={() => url && void shareText(url)}

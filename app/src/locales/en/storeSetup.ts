@@ -13,7 +13,7 @@ export const storeSetup = {
   storeNamePlaceholder: 'My Brand',
   slug: 'Store address',
   slugPlaceholder: 'my-brand',
-  slugHint: "Letters, numbers and hyphens. It can't be changed later.",
+  slugHint: "a–z, 0–9 and hyphens. You can't change it later.",
   checkingSlug: 'Checking the address',
   slugAvailable: 'Available',
   logo: 'Logo (optional)',

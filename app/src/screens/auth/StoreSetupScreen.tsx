@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { SetupSkeleton } from '../../components/auth/SetupSkeleton';
 import { StoreSetupForm } from '../../components/auth/StoreSetupForm';
 import { AppText, QueryFallback, Screen, Sheet, type HeaderProps } from '../../components/common';
 import { AccountGroup } from '../../components/settings/AccountGroup';
@@ -12,18 +13,24 @@ export function StoreSetupScreen(): ReactElement {
   const email = useSessionUser()?.email;
   const inviteMatch = useSellerQuery('acceptEmailInvite', {});
   const [isAccountSheetVisible, setIsAccountSheetVisible] = useState(false);
+  // Latched, so that a later check that fails on a weak connection does not discard what was typed.
+  const [isFormOffered, setIsFormOffered] = useState(false);
+  if (!isFormOffered && inviteMatch.output?.storeId === null) setIsFormOffered(true);
   const actions: HeaderProps['actions'] = [
     { icon: 'person-outline', label: settings.account.title, onPress: () => setIsAccountSheetVisible(true) },
   ];
 
   return (
     <>
-      {inviteMatch.output?.storeId === null ? (
+      {isFormOffered ? (
         <StoreSetupForm header={{ title: storeSetup.title, subtitle: storeSetup.subtitle, actions }} />
       ) : (
         <Screen title={storeSetup.welcome} subtitle={storeSetup.checkingInvites} actions={actions}>
           {/* After a match the skeleton stays until the session's listener opens the store. */}
-          <QueryFallback query={{ ...inviteMatch, isLoading: inviteMatch.errorMessage === null }} />
+          <QueryFallback
+            query={{ ...inviteMatch, isLoading: inviteMatch.errorMessage === null }}
+            skeleton={<SetupSkeleton />}
+          />
         </Screen>
       )}
       <Sheet

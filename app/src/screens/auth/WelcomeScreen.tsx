@@ -26,11 +26,14 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
     <ThemeProvider name="dark">
       <LinearGradient
         colors={[colors.heroGradientEnd, colors.header, darkTheme.background]}
-        style={[styles.screen, { paddingTop: insets.top }]}
+        style={styles.screen}
       >
         <ScrollView
           bounces={false}
-          contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
+          contentContainerStyle={[
+            styles.content,
+            { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, spacing.lg) },
+          ]}
         >
           <View style={styles.topBar}>
             <Image source={APP_MARK} accessibilityLabel="" style={styles.mark} />
