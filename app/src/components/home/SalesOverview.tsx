@@ -1,11 +1,13 @@
 import { formatInteger, formatWon } from '@dangol/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, type Tone } from '../../constants';
+import { radius, spacing, type Tone } from '../../constants';
 import type { RecentSales } from '../../hooks/home/useRecentSales';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useStrings } from '../../hooks/useStrings';
-import { AppText, BarChart, Card, IconTile, type IconName } from '../common';
+import { AppText, BarChart, Card, IconTile, Skeleton, type IconName } from '../common';
+
+const SKELETON_HEIGHTS = [68, 72, 148];
 
 interface MetricCardProps {
   icon: IconName;
@@ -70,6 +72,16 @@ export function RevenueChart({ sales }: { sales: RecentSales }): ReactElement {
         endLabel={strings.today}
       />
     </Card>
+  );
+}
+
+export function SalesSkeleton(): ReactElement {
+  return (
+    <>
+      {SKELETON_HEIGHTS.map((height) => (
+        <Skeleton key={height} height={height} borderRadius={radius.card} />
+      ))}
+    </>
   );
 }
 

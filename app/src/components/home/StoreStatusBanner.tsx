@@ -14,6 +14,8 @@ export function StoreStatusBanner({ nowMs }: { nowMs: number }): ReactElement | 
   const plansAction = isOwner
     ? { label: strings.seePlans, onPress: () => navigation.navigate('Plans') }
     : undefined;
+  // The estimate of the server's time may trail a store created a moment ago, which would round up to 16 days.
+  const trialDaysLeft = getTrialDaysLeft(store.trial_ends_at, Math.max(nowMs, store.created_at));
 
   switch (getStoreStatus(store, nowMs)) {
     case 'active':
@@ -23,7 +25,7 @@ export function StoreStatusBanner({ nowMs }: { nowMs: number }): ReactElement | 
         <Banner
           tone="accent"
           icon="time-outline"
-          message={`${strings.freeTrial} · ${strings.daysLeft(getTrialDaysLeft(store.trial_ends_at, nowMs))}`}
+          message={`${strings.freeTrial} · ${strings.daysLeft(trialDaysLeft)}`}
           action={plansAction}
         />
       );

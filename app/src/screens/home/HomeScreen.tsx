@@ -1,13 +1,12 @@
 import { MINUTE_MS, toSeoulCalendarDate } from '@dangol/domain';
 import type { ReactElement } from 'react';
-import { Banner, Screen, SectionTitle, Skeleton } from '../../components/common';
+import { Banner, QueryFallback, Screen, SectionTitle } from '../../components/common';
 import { BroadcastHero } from '../../components/home/BroadcastHero';
 import { OrderActionCounts } from '../../components/home/OrderActionCounts';
-import { RevenueChart, TodayMetrics } from '../../components/home/SalesOverview';
+import { RevenueChart, SalesSkeleton, TodayMetrics } from '../../components/home/SalesOverview';
 import { SetupChecklist } from '../../components/home/SetupChecklist';
 import { ShareStoreRow } from '../../components/home/ShareStoreRow';
 import { StoreStatusBanner } from '../../components/home/StoreStatusBanner';
-import { radius } from '../../constants';
 import { UNREAD_ALERTS_QUERY } from '../../hooks/home/homeQueries';
 import { useRecentSales } from '../../hooks/home/useRecentSales';
 import { useDocument, useQuery } from '../../hooks/useQuery';
@@ -15,8 +14,6 @@ import { useServerNow } from '../../hooks/useServerNow';
 import { useStaffMember, useStore } from '../../hooks/useSession';
 import { useStrings } from '../../hooks/useStrings';
 import type { TabScreenProps } from '../../navigation/routes';
-
-const SKELETON_HEIGHTS = [68, 72, 148];
 
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
   const strings = useStrings();
@@ -28,12 +25,9 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
   const unreadAlertCount = useQuery(UNREAD_ALERTS_QUERY).documents.length;
   const failedQuery = [summaryQuery, sales.query].find((query) => query.errorMessage !== null);
 
-  function renderSales(): ReactElement | ReactElement[] | null {
-    if (summaryQuery.isLoading || sales.query.isLoading) {
-      return SKELETON_HEIGHTS.map((height) => (
-        <Skeleton key={height} height={height} borderRadius={radius.card} />
-      ));
-    }
+  function renderSales(): ReactElement | null {
+    const loadingQuery = [summaryQuery, sales.query].find((query) => query.isLoading);
+    if (loadingQuery) return <QueryFallback query={loadingQuery} skeleton={<SalesSkeleton />} />;
     // The summary is created with the first order.
     if (summaryQuery.document === null) return failedQuery ? null : <SetupChecklist />;
     return (
