@@ -40,7 +40,10 @@ export interface RemoteBroadcast {
 export interface ChatRelayLease extends StoreDocument {
   /** The invocation that polls, or null between invocations. */
   holder_id: string | null;
-  /** No other invocation starts before this time: the lease's expiry or the end of a backoff. Null while stopped. */
+  /**
+   * No other invocation starts before this time: the lease's expiry or the end of a backoff. Zero means
+   * at once, whatever another instance's clock reads. Null means that the relay has stopped.
+   */
   available_at: number | null;
   remote_broadcast: RemoteBroadcast | null;
   cursor: string | null;

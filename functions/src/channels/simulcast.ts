@@ -49,7 +49,7 @@ export function enqueueSimulcastStart(
     setDocument(context, writer, 'chat_relay_leases', {
       ...identity,
       holder_id: null,
-      available_at: context.clock.getNowMs(),
+      available_at: 0,
       remote_broadcast: null,
       cursor: null,
       failure_count: 0,

@@ -28,7 +28,8 @@ async function sendPurchaseLink(
     language: store.language,
     storeName: store.name,
     broadcastTitle: broadcast.title,
-    url: getBroadcastUrl(context, store, broadcast.id),
+    // The fragment opens the live page with its product list up.
+    url: `${getBroadcastUrl(context, store, broadcast.id)}#products`,
   };
   // Every text of one phone shares the key, so the gateway sends one link even when a response was lost.
   await context.messenger.sendPurchaseLink(message, payload.claimId);

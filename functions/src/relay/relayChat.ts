@@ -14,7 +14,7 @@ export const RELAY_HANDOVER_AFTER_MS =
 function handOverRelay(context: ServerContext, state: RelayState): Promise<unknown> {
   return commitRelayChanges(context, state, {
     relay: { restart_count: state.relay.restart_count + 1 },
-    lease: { holder_id: null, available_at: context.clock.getNowMs() },
+    lease: { holder_id: null, available_at: 0 },
   });
 }
 

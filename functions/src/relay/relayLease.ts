@@ -66,7 +66,7 @@ export function resumeRelay(context: ServerContext, transaction: Transaction, re
   if (relay.status === 'ended') return;
   transaction.update(getCollection(context, 'chat_relay_leases').doc(relay.id), {
     holder_id: null,
-    available_at: context.clock.getNowMs(),
+    available_at: 0,
     failure_count: 0,
   });
   transaction.update(getCollection(context, 'chat_relays').doc(relay.id), {

@@ -1,4 +1,3 @@
-import { PLATFORM_NAMES } from '@dangol/domain';
 import type { ReactElement } from 'react';
 import { useInstagramAccountForm } from '../../hooks/channels/useInstagramForms';
 import { useIsOffline } from '../../hooks/useConnection';
@@ -13,13 +12,13 @@ export function InstagramConnectSheet({
   isVisible: boolean;
   onClose: () => void;
 }): ReactElement {
-  const strings = useStrings().channels;
+  const { channels: strings, common } = useStrings();
   const isOffline = useIsOffline();
   const form = useInstagramAccountForm(onClose);
   return (
     <Sheet
       isVisible={isVisible}
-      title={strings.connectChannel(PLATFORM_NAMES.video_c)}
+      title={strings.connectChannel(common.channelNames.video_c)}
       onClose={onClose}
       footer={
         <>

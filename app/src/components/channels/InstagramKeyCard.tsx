@@ -1,13 +1,13 @@
 import type { InstagramDestination } from '@dangol/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { radius, spacing, tones } from '../../constants';
+import { StyleSheet } from 'react-native';
+import { radius, spacing } from '../../constants';
 import { useInstagramKeyForm } from '../../hooks/channels/useInstagramForms';
 import { useIsOffline } from '../../hooks/useConnection';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import type { Form } from '../../hooks/useForm';
 import { useStrings } from '../../hooks/useStrings';
-import { AppText, Banner, Button, Card, Pill, Skeleton, TextField } from '../common';
+import { AppText, Banner, Button, Card, NumberedSteps, Pill, Skeleton, TextField } from '../common';
 import { ChannelHeading } from './ChannelHeading';
 
 function KeyForm({ form }: { form: Form<InstagramDestination> }): ReactElement {
@@ -16,20 +16,7 @@ function KeyForm({ form }: { form: Form<InstagramDestination> }): ReactElement {
   const hasFieldErrors = Object.keys(form.errors).length > 0;
   return (
     <>
-      <View style={styles.steps}>
-        {strings.keySteps.map((step, index) => (
-          <View key={step} style={styles.step}>
-            <View style={styles.stepNumber}>
-              <AppText variant="pill" color="primary">
-                {index + 1}
-              </AppText>
-            </View>
-            <AppText variant="bodySmall" color="body" style={styles.stepText}>
-              {step}
-            </AppText>
-          </View>
-        ))}
-      </View>
+      <NumberedSteps steps={strings.keySteps} />
       <TextField
         {...form.getTextFieldProps('streamUrl')}
         label={strings.streamUrl}
@@ -104,17 +91,4 @@ export function InstagramKeyCard({ broadcastId }: { broadcastId: string }): Reac
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  steps: { gap: spacing.sm },
-  step: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  stepNumber: {
-    minWidth: 20,
-    minHeight: 20,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    backgroundColor: tones.primary.background,
-  },
-  stepText: { flex: 1 },
-});
+const styles = StyleSheet.create({ card: { gap: spacing.md } });

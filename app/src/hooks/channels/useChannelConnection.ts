@@ -1,7 +1,6 @@
 import {
   CHANNEL_RETURN_URL,
   CONSENT_ERRORS,
-  PLATFORM_NAMES,
   type ChannelAccountChoice,
   type SocialChatKind,
 } from '@dangol/domain';
@@ -77,7 +76,7 @@ export function useChannelConnection({ shouldToastFailure = false } = {}): Chann
     const connectionCode = getConnectionCode(returnedUrl);
     const { accountChoices } = await callAction('completeChannelConnection', { connectionCode });
     if (accountChoices.length > 0) setAccountChoice({ kind, connectionCode, accounts: accountChoices });
-    else showToast(strings.channels.connected(PLATFORM_NAMES[kind]));
+    else showToast(strings.channels.connected(strings.common.channelNames[kind]));
   }
 
   async function submitAccountChoice(
@@ -86,7 +85,7 @@ export function useChannelConnection({ shouldToastFailure = false } = {}): Chann
   ): Promise<void> {
     await callAction('chooseChannelAccount', { connectionCode, accountId });
     setAccountChoice(null);
-    showToast(strings.channels.connected(PLATFORM_NAMES[kind]));
+    showToast(strings.channels.connected(strings.common.channelNames[kind]));
   }
 
   return {

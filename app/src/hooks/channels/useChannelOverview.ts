@@ -1,7 +1,6 @@
 import {
   getChannelCondition,
   isSocialChatKind,
-  PLATFORM_NAMES,
   type Channel,
   type ChannelCondition,
   type ChannelKind,
@@ -56,7 +55,7 @@ export function useChannelOverview(): ChannelOverview {
 
   function getProblem(channel: Channel | null, relay: ChatRelay | undefined): ChannelSummary['problem'] {
     if (!channel || !isSocialChatKind(channel.kind)) return null;
-    const platform = PLATFORM_NAMES[channel.kind];
+    const platform = common.channelNames[channel.kind];
     if (channel.last_error) {
       const sentences = [
         strings.faults[channel.last_error](platform, formatRecentTime(channel.updated_at)),

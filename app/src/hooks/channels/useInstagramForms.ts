@@ -1,6 +1,5 @@
 import {
   parseInstagramUsername,
-  PLATFORM_NAMES,
   validateInstagramDestination,
   type InstagramDestination,
 } from '@dangol/domain';
@@ -13,7 +12,7 @@ import { useStrings } from '../useStrings';
 
 export function useInstagramAccountForm(onConnected: () => void): Form<{ username: string }> {
   const callAction = useCallSellerAction();
-  const strings = useStrings().channels;
+  const { channels: strings, common } = useStrings();
   return useForm({
     initialValues: { username: '' },
     validate: ({ username }) => ({
@@ -23,7 +22,7 @@ export function useInstagramAccountForm(onConnected: () => void): Form<{ usernam
     async onSubmit(values) {
       await callAction('connectInstagram', values);
       onConnected();
-      showToast(strings.connected(PLATFORM_NAMES.video_c));
+      showToast(strings.connected(common.channelNames.video_c));
     },
   });
 }

@@ -53,9 +53,9 @@ export const channels: typeof english = {
   accountErrors: {
     video_a: {
       account_ineligible:
-        '이 채널은 실시간 스트리밍이 꺼져 있어요. YouTube 스튜디오에서 사용 설정한 뒤 다시 연결해 주세요. 최대 24시간이 걸려요.',
+        '이 채널은 실시간 스트리밍이 꺼져 있어요. 유튜브 스튜디오에서 사용 설정한 뒤 다시 연결해 주세요. 최대 24시간이 걸려요.',
       account_not_found:
-        '이 Google 계정에는 YouTube 채널이 없어요. 채널을 만들거나 다른 계정을 선택해 주세요.',
+        '이 Google 계정에는 유튜브 채널이 없어요. 채널을 만들거나 다른 계정을 선택해 주세요.',
     },
     video_b: {
       account_ineligible: '아직 라이브를 할 수 없는 페이지예요. 팔로워 100명 이상과 게시 권한이 필요해요.',
@@ -76,7 +76,7 @@ export const channels: typeof english = {
     chatTitle: '채팅',
     chat: '댓글이 콘솔에 표시되고, 답글도 바로 전달돼요.',
     noChatTitle: '채팅 없음',
-    noChat: '라이브 댓글은 Instagram에서 직접 확인해 주세요.',
+    noChat: '라이브 댓글은 인스타그램에서 직접 확인해 주세요.',
     textTitle: (nickname, receivingNumber) => `${receivingNumber} 번호로 ‘${nickname}’ 문자`,
     text: '방송 중에 시청자에게 이렇게 안내해 주세요.',
     linkTitle: '번호당 한 번 발송',
@@ -87,29 +87,29 @@ export const channels: typeof english = {
   },
   instagram: {
     description:
-      'Instagram에는 영상만 송출돼요. 방송마다 instagram.com의 Live Producer에서 받은 스트림 키를 붙여 넣어요.',
+      '인스타그램에는 영상만 송출돼요. 방송마다 instagram.com의 Live Producer에서 받은 스트림 키를 붙여 넣어요.',
     requirement: '팔로워 1,000명 이상의 공개 계정이 필요해요.',
     username: '사용자 이름',
     invalidUsername: 'mini.shop처럼 사용자 이름을 입력해 주세요.',
-    keyTitle: 'Instagram 스트림 키',
+    keyTitle: '인스타그램 스트림 키',
     keySubtitle: '방송마다 새로 발급 · 채팅 없음',
     keyNeeded: '키 필요',
     keyReady: '준비 완료',
     keySteps: [
       '컴퓨터에서 instagram.com을 열고 만들기, 라이브 방송을 차례로 눌러요.',
       '화면에 나온 스트림 URL과 키를 여기에 붙여 넣어요.',
-      '송출을 시작한 뒤 Instagram에서 방송 시작을 눌러요. 종료도 그곳에서 해요.',
+      '송출을 시작한 뒤 인스타그램에서 방송 시작을 눌러요. 종료도 그곳에서 해요.',
     ],
     streamUrl: '스트림 URL',
     streamKey: '스트림 키',
     saveKey: '키 저장',
     replaceKey: '키 바꾸기',
-    keySaved: 'Instagram 키를 저장했어요',
-    keySavedAt: (time) => `${time}에 저장했어요. Instagram에 영상이 보이면 방송 시작을 눌러 주세요.`,
+    keySaved: '인스타그램 키를 저장했어요',
+    keySavedAt: (time) => `${time}에 저장했어요. 인스타그램에 영상이 보이면 방송 시작을 눌러 주세요.`,
     keyErrors: {
       required: 'Live Producer에서 복사해 붙여 넣어 주세요.',
       not_rtmp: '스트림 URL은 rtmps://로 시작하고, 키는 포함하지 않아요.',
-      not_instagram: 'Instagram 주소가 아니에요. Live Producer에서 다시 복사해 주세요.',
+      not_instagram: '인스타그램 주소가 아니에요. Live Producer에서 다시 복사해 주세요.',
       invalid: '스트림 키 형식이 아니에요. 공백 없이 키 전체를 복사해 주세요.',
     },
   },
@@ -143,7 +143,7 @@ export const channels: typeof english = {
     account_mismatch: '다른 계정으로 방송 중이에요. 그 계정으로 로그인하면 이어져요.',
     quota_exceeded: '플랫폼의 일일 사용 한도를 다 썼어요. 내일 다시 시도해 주세요.',
     channel_in_use: '이 채널로 방송 중이에요. 방송을 먼저 종료해 주세요.',
-    instagram_not_connected: '채널 메뉴에서 Instagram을 먼저 연결해 주세요.',
+    instagram_not_connected: '채널 메뉴에서 인스타그램을 먼저 연결해 주세요.',
     messenger_not_owned:
       '발송 업체에서 이 스토어의 계정으로 확인되지 않았어요. 두 항목을 다시 확인해 주세요.',
     messenger_taken: '다른 스토어에서 이미 쓰고 있는 발신 프로필 또는 번호예요.',
