@@ -18,6 +18,52 @@ async function listUnrefusedActions(server, user, actionNames, expectedCode) {
   return actionNames.filter((_name, index) => errors[index].code !== expectedCode);
 }
 
+// Written out, so that weakening an action's role, or adding an action without a store check, fails a test.
+describe('required roles', () => {
+  it('opens only sign-in to anonymous callers', () => {
+    expect(listActionNames('anonymous')).toEqual([
+      'finishProviderSignIn',
+      'sendSignInCode',
+      'startProviderSignIn',
+      'verifySignInCode',
+    ]);
+  });
+
+  it('lets a user without a store only set one up, join one or delete the account', () => {
+    expect(listActionNames('signed_in')).toEqual([
+      'acceptEmailInvite',
+      'checkSlug',
+      'createStore',
+      'deleteAccount',
+      'getServerTime',
+      'redeemStaffInviteCode',
+    ]);
+  });
+
+  it.each([
+    ['plan', ['startPlanCheckout', 'cancelSubscription']],
+    ['staff', ['inviteStaff', 'resendStaffInvite', 'removeStaff']],
+    ['store settings', ['updatePaymentSettings', 'updateBusinessDetails', 'updateStatementSettings']],
+    ['domain', ['setCustomDomain', 'verifyCustomDomain', 'removeCustomDomain']],
+    [
+      'channels',
+      [
+        'startChannelConnection',
+        'completeChannelConnection',
+        'chooseChannelAccount',
+        'connectInstagram',
+        'connectMessenger',
+        'disconnectChannel',
+      ],
+    ],
+    ['points', ['adjustMemberPoints', 'updateInvitePoints']],
+    ['exports', ['exportMembers', 'exportStoreData']],
+    ['deletion', ['eraseMember', 'requestStoreDeletion', 'cancelStoreDeletion']],
+  ])('reserves %s for the owner', (_topic, actionNames) => {
+    expect(listActionNames('owner')).toEqual(expect.arrayContaining(actionNames));
+  });
+});
+
 describe('role checks', () => {
   it('refuses a signed-out caller every action that is not anonymous', async () => {
     const server = await createTestServer();
