@@ -1,3 +1,5 @@
+import { CHAT_SOURCES, getChannelId } from '@dangol/domain';
+import { getCollection } from '../../functions/src/core/documents';
 import type { DevEnvironment } from '../backend/startBackend';
 import { TEST_ACCOUNTS } from '../fakes/identity/testAccounts';
 import { seedShop, type SeededShop } from '../seed/seedShop';
@@ -16,6 +18,11 @@ export async function startLiveShop(environment: DevEnvironment): Promise<LiveSh
   // The identity page's accounts reach these users through their verified addresses.
   const ownerSignInToken = await environment.createSignInToken({ ...shop.owner, ...TEST_ACCOUNTS.owner });
   await environment.createSignInToken({ ...shop.staff, ...TEST_ACCOUNTS.staff });
+
+  // Instagram needs a key for its real servers, and has no local stand-in.
+  await getCollection(environment.context, 'broadcasts')
+    .doc(broadcast.id)
+    .update({ target_channel_ids: CHAT_SOURCES.map((kind) => getChannelId(shop.store.id, kind)) });
 
   const sender = createStreamTestSender(environment, [endedWithoutReplay.id]);
   await sender.startEncoder(broadcast);
