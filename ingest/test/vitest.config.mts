@@ -7,6 +7,7 @@ export default defineConfig({
     globalSetup: ['dev/emulators/setUpEmulators.ts'],
     // Encoders run in real time, and fall behind when they compete for cores.
     fileParallelism: false,
+    silent: 'passed-only',
     testTimeout: 180_000,
     hookTimeout: 300_000,
   },
