@@ -1,4 +1,5 @@
 import type { BroadcastState } from '../broadcasts';
+import { formatWon } from '../common';
 import { getPriceRange, type Product } from '../products';
 
 export interface PublicProduct {
@@ -37,4 +38,9 @@ export function toPublicProduct(product: Product): PublicProduct {
     maxPriceKrw: maxKrw,
     isSoldOut: product.status === 'sold_out',
   };
+}
+
+/** Returns `₩29,000`, or `₩29,000~` when some variants cost more. */
+export function formatPriceRange({ minPriceKrw, maxPriceKrw }: PublicProduct): string {
+  return `${formatWon(minPriceKrw)}${maxPriceKrw > minPriceKrw ? '~' : ''}`;
 }

@@ -23,11 +23,20 @@ export interface StoreEnv {
 
 export type StoreRoute = Context<StoreEnv>;
 
+/**
+ * Returns the path at which the browser reaches this function, such as `/serveStorefront`. The platform
+ * strips it from `requestUrl`. It is empty on a store's own hostname.
+ */
+export function getFunctionPath(context: ServerContext, requestUrl: URL): string {
+  const { hostname, pathname } = new URL(context.settings.storefrontUrl);
+  const isPathAddress = requestUrl.hostname === hostname || PATH_ADDRESS_PATTERN.test(requestUrl.pathname);
+  return isPathAddress ? pathname.replace(/\/$/, '') : '';
+}
+
 /** Returns a function that resolves a subdomain, a verified custom domain or a `/s/<slug>` path. */
 export function createSiteResolver(context: ServerContext): (url: URL) => Promise<StoreSite | null> {
   const { storefrontBaseDomain } = context.settings;
   const storefrontUrl = new URL(context.settings.storefrontUrl);
-  const pathPrefix = storefrontUrl.pathname.replace(/\/$/, '');
   const isHttps = storefrontUrl.protocol === 'https:';
   const storeCache = createOneSecondCache<Store | null>(context.clock);
 
@@ -47,12 +56,15 @@ export function createSiteResolver(context: ServerContext): (url: URL) => Promis
       : findStore('custom_domain.hostname', hostname);
   }
 
-  return async ({ hostname, pathname }) => {
+  return async (url) => {
+    const { hostname, pathname } = url;
     const hostStore = hostname === storefrontUrl.hostname ? null : await findStoreByHostname(hostname);
     if (hostStore) return { store: hostStore, basePath: '', path: pathname, isHttps };
 
     const [, slug = '', path = '/'] = PATH_ADDRESS_PATTERN.exec(pathname) ?? [];
     const pathStore = isValidSlug(slug) ? await findStore('slug', slug) : null;
-    return pathStore && { store: pathStore, basePath: `${pathPrefix}/s/${slug}`, path, isHttps };
+    return (
+      pathStore && { store: pathStore, basePath: `${getFunctionPath(context, url)}/s/${slug}`, path, isHttps }
+    );
   };
 }

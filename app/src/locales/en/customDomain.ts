@@ -1,5 +1,36 @@
 import type { ErrorMessages } from '../errorMessages';
 
 export const customDomain = {
-  errors: {} satisfies ErrorMessages,
+  title: 'Your own domain',
+  subtitle: 'An address customers remember',
+  defaultAddress: 'Your Dangol address',
+  defaultAddressNote: 'This address always works, with or without your own domain.',
+  formTitle: 'Connect a domain',
+  formDescription: 'Use a domain that you already own. Next you add two records where you bought it.',
+  hostname: 'Domain',
+  hostnameHint: 'For example shop.mybrand.com',
+  next: 'Next',
+  pending: 'Not verified yet',
+  connected: 'Verified',
+  pendingMessage: 'Add both records in the DNS settings where you bought the domain, then tap Verify.',
+  connectedMessage: 'Purchase links and invite links now use this domain. Keep the record below in place.',
+  recordTitles: { CNAME: 'Send visitors to your store', TXT: 'Prove that the domain is yours' },
+  recordName: 'Name',
+  recordValue: 'Value',
+  shareRecord: (type: string, field: string) => `Share ${type} ${field}`,
+  providerNote:
+    'Some providers add your domain to the name for you. If yours does, enter only the part before it.',
+  verify: 'Verify',
+  verified: 'Your domain is verified',
+  openStore: 'Open my store',
+  remove: 'Remove domain',
+  removeTitle: 'Remove this domain?',
+  removeMessage: (hostname: string) => `Links to ${hostname} will no longer open your store.`,
+  removeConfirm: 'Remove',
+  removed: 'Domain removed',
+  errors: {
+    domain_invalid: 'Enter a domain that you own, like shop.mybrand.com.',
+    domain_taken: 'Another store is using this domain.',
+    domain_record_missing: 'We cannot see the TXT record yet. A new record can take a few hours to appear.',
+  } satisfies ErrorMessages,
 };

@@ -1,1 +1,35 @@
-export {};
+import { postJson } from './api';
+import { setUpCheckout } from './checkout';
+import { setUpCountdown } from './countdown';
+import { setUpJoin } from './join';
+import { setUpLivePage } from './live/setUpLivePage';
+import { setUpPreferences, setUpSignOut, watchOrderState } from './member';
+import { setUpSharing } from './share';
+import { reloadSheet, setUpSheet } from './sheet';
+
+function setUpEach<Type extends HTMLElement>(
+  root: ParentNode,
+  selector: string,
+  setUp: (element: Type) => void,
+): void {
+  for (const element of root.querySelectorAll<Type>(selector)) setUp(element);
+}
+
+function countFirstPlay(video: HTMLElement): void {
+  // A count that gets lost is not worth an error message.
+  const countPlay = (): unknown => postJson(`/clips/${video.dataset.clip}/plays`, {}).catch(() => null);
+  video.addEventListener('play', countPlay, { once: true });
+}
+
+setUpSharing();
+setUpSheet((content) => {
+  setUpEach(content, '[data-join]', (element) => setUpJoin(element, reloadSheet));
+  setUpEach(content, '[data-checkout]', setUpCheckout);
+});
+setUpEach(document, '[data-join]', (element) => setUpJoin(element, () => location.reload()));
+setUpEach(document, '[data-live]', setUpLivePage);
+setUpEach(document, '[data-countdown]', setUpCountdown);
+setUpEach(document, '[data-clip]', countFirstPlay);
+setUpEach(document, '[data-order]', watchOrderState);
+setUpEach(document, '[data-preferences]', setUpPreferences);
+setUpEach(document, '[data-sign-out]', setUpSignOut);
