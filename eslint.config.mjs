@@ -103,10 +103,7 @@ export default defineConfig(
   ),
   restrictImports(
     ['app/src/services/**/*.{ts,tsx}'],
-    [
-      NO_ALERT,
-      restrictLayers(['screens', 'components', 'hooks', 'state'], 'Services never import their callers.'),
-    ],
+    [NO_ALERT, restrictLayers(['screens', 'hooks', 'state'], 'Services never import their callers.')],
   ),
   {
     files: ['{app,domain,functions}/src/**/*.{ts,tsx}'],

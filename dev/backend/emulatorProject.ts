@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { deleteApp, getApps, initializeApp } from 'firebase-admin/app';
+import { getApps, initializeApp } from 'firebase-admin/app';
 import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 import { DEFAULT_PROJECT_ID, getEmulatorHosts } from '../emulators/emulatorHosts';
@@ -10,7 +10,8 @@ import { REPOSITORY_ROOT } from '../repositoryRoot';
 export interface EmulatorProject {
   projectId: string;
   firestore: Firestore;
-  remove: () => Promise<void>;
+  /** The client stays open, so that a running trigger finds its documents gone and returns by itself. */
+  deleteDocuments: () => Promise<void>;
 }
 
 /**
@@ -33,15 +34,9 @@ export async function createEmulatorProject(): Promise<EmulatorProject> {
   const projectId = `demo-${randomUUID().slice(0, 18)}`;
   const content = readFileSync(join(REPOSITORY_ROOT, 'firestore.rules'), 'utf8');
   await callEmulatorApi('PUT', `${projectId}:securityRules`, { rules: { files: [{ content }] } });
-  const app = initializeApp({ projectId }, projectId);
-  const firestore = getFirestore(app);
   return {
     projectId,
-    firestore,
-    async remove() {
-      await callEmulatorApi('DELETE', `${projectId}/databases/(default)/documents`);
-      await firestore.terminate();
-      await deleteApp(app);
-    },
+    firestore: getFirestore(initializeApp({ projectId }, projectId)),
+    deleteDocuments: () => callEmulatorApi('DELETE', `${projectId}/databases/(default)/documents`),
   };
 }

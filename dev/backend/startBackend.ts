@@ -107,7 +107,7 @@ export async function startBackend(): Promise<Backend> {
     async stop() {
       stopTriggers();
       server.close().closeAllConnections();
-      await Promise.all([network.stop(), project.remove()]);
+      await Promise.all([network.stop(), project.deleteDocuments()]);
       await fakes.stop();
       await rm(mediaDirectory, { recursive: true, force: true });
     },

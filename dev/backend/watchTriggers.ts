@@ -10,7 +10,7 @@ export function watchTriggers(firestore: Firestore, handlers: TriggerHandlers): 
   let isStopped = false;
 
   function reportFailure(error: unknown): void {
-    // An invocation that is still running fails once its project has been removed.
+    // An invocation that is still running may fail once its documents and fakes are gone.
     if (!isStopped) console.error('Firestore trigger failed', error);
   }
 

@@ -8,11 +8,24 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { REPOSITORY_ROOT } from '../repositoryRoot';
 
 const SERVER_ONLY_COLLECTIONS = [
-  'outbox',
-  'request_receipts',
-  'verification_codes',
-  'rate_limits',
+  'broadcast_playbacks',
+  'channel_authorizations',
+  'channel_credentials',
+  'chat_relay_leases',
+  'identity_grants',
   'invite_claims',
+  'link_claims',
+  'messenger_claims',
+  'outbox',
+  'rate_limits',
+  'request_receipts',
+  'sign_in_requests',
+  'simulcasts',
+  'social_replies',
+  'staff_invite_codes',
+  'store_slugs',
+  'verification_codes',
+  'viewer_shards',
   'any_other_collection',
 ];
 const CALLERS = ['owner', 'staff', 'invitee', 'otherOwner', 'signedOut'] as const;
@@ -44,6 +57,7 @@ function createDocuments(): Record<string, object> {
       accepted: true,
     },
     'main_page_sections/shop_loyal': { store_id: STORE_ID, kind: 'loyal', position: 0, visible: true },
+    'supplier_brands/sample': { name: 'Onda Home' },
     'supplier_items/sample': { name: 'Soy candle' },
   };
 }
@@ -137,9 +151,9 @@ describe.each(SERVER_ONLY_COLLECTIONS)('%s', (collectionName) => {
   });
 });
 
-describe('supplier_items', () => {
+describe.each(['supplier_items', 'supplier_brands'])('%s', (collectionName) => {
   it('lets every signed-in user read', async () => {
-    expect(await getAllowedCallers((firestore) => firestore.collection('supplier_items').get())).toEqual([
+    expect(await getAllowedCallers((firestore) => firestore.collection(collectionName).get())).toEqual([
       'owner',
       'staff',
       'invitee',
@@ -148,7 +162,7 @@ describe('supplier_items', () => {
   });
 
   it('lets nobody write', async () => {
-    expect(await getAllowedWriters('supplier_items')).toEqual([]);
+    expect(await getAllowedWriters(collectionName)).toEqual([]);
   });
 });
 
