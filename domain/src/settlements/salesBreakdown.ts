@@ -1,8 +1,11 @@
-import { MINUTE_MS } from '../common';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../common';
 import type { Order } from '../orders';
 
 const MAX_INTERVAL_COUNT = 24;
-const INTERVAL_MINUTE_OPTIONS = [1, 2, 3, 5, 10, 15, 20, 30];
+const ROUND_INTERVALS_MS = [
+  ...[5, 10, 15, 30].map((seconds) => seconds * SECOND_MS),
+  ...[1, 2, 3, 5, 10, 15, 20, 30].map((minutes) => minutes * MINUTE_MS),
+];
 
 export interface SalesInterval {
   started_at: number;
@@ -20,9 +23,9 @@ export interface ProductSales {
 
 /** Returns the shortest round interval that divides `durationMs` into at most MAX_INTERVAL_COUNT parts. */
 function getIntervalMs(durationMs: number): number {
-  const minIntervalMinutes = durationMs / MAX_INTERVAL_COUNT / MINUTE_MS;
-  const roundMinutes = INTERVAL_MINUTE_OPTIONS.find((minutes) => minutes >= minIntervalMinutes);
-  return (roundMinutes ?? Math.ceil(minIntervalMinutes / 60) * 60) * MINUTE_MS;
+  const minIntervalMs = durationMs / MAX_INTERVAL_COUNT;
+  const roundIntervalMs = ROUND_INTERVALS_MS.find((intervalMs) => intervalMs >= minIntervalMs);
+  return roundIntervalMs ?? Math.ceil(minIntervalMs / HOUR_MS) * HOUR_MS;
 }
 
 /** Splits net sales into equal intervals by order time. The intervals add up to net. */
@@ -31,7 +34,7 @@ export function calculateSalesOverTime(
   startedAtMs: number,
   endedAtMs: number,
 ): SalesInterval[] {
-  const durationMs = Math.max(1, endedAtMs - startedAtMs);
+  const durationMs = Math.max(MINUTE_MS, endedAtMs - startedAtMs);
   const intervalMs = getIntervalMs(durationMs);
   const intervals = Array.from({ length: Math.ceil(durationMs / intervalMs) }, (_, index) => ({
     started_at: startedAtMs + index * intervalMs,

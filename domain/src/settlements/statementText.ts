@@ -1,4 +1,4 @@
-import { formatInteger, formatSeoulDateTime, formatWon, type Language } from '../common';
+import { formatInteger, formatSeoulDateTime, formatWon, getSeoulDateKey, type Language } from '../common';
 import type { StatementContent } from './buildStatement';
 
 const ENGLISH_LABELS = {
@@ -51,10 +51,12 @@ export const STATEMENT_LABELS: Record<Language, StatementLabels> = {
 };
 
 export function formatStatementPeriod(statement: StatementContent, language: Language): string {
-  return STATEMENT_LABELS[language].period(
-    formatSeoulDateTime(statement.started_at),
-    formatSeoulDateTime(statement.ended_at),
+  const start = formatSeoulDateTime(statement.started_at);
+  const end = formatSeoulDateTime(statement.ended_at).replace(
+    `${getSeoulDateKey(statement.started_at)} `,
+    '',
   );
+  return STATEMENT_LABELS[language].period(start, end);
 }
 
 export function formatStatementText(

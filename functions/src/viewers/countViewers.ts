@@ -9,8 +9,9 @@ export async function countViewers(context: ServerContext, broadcastId: string):
     getCollection(context, 'viewer_shards').where('broadcast_id', '==', broadcastId),
   );
   const nowMs = context.clock.getNowMs();
+  const viewerCount = shards.reduce((count, shard) => count + listActiveLeases(shard, nowMs).length, 0);
   return {
-    viewer_count: shards.reduce((count, shard) => count + listActiveLeases(shard, nowMs).length, 0),
-    peak_viewers: Math.max(0, ...shards.map((shard) => shard.peak_viewers)),
+    viewer_count: viewerCount,
+    peak_viewers: Math.max(viewerCount, ...shards.map((shard) => shard.peak_viewers)),
   };
 }

@@ -7,6 +7,7 @@ import {
   type BroadcastScenario,
 } from '../../test/createBroadcastScenario';
 import { getCollection } from '../core/documents';
+import { commitLeases } from './commitLeases';
 import { acquireViewerLease, releaseViewerLease, type ViewerLeaseResult } from './viewerLeases';
 
 function acquireLease(
@@ -63,6 +64,24 @@ describe('viewer leases', () => {
 
   it('admits exactly the cap across shards', async () => {
     expect(await joinViewers(await createLiveScenario({ viewer_cap: 1000 }), 'viewer', 1200)).toBe(1000);
+  });
+
+  it('admits exactly the cap when several instances commit at once', async () => {
+    const { context, store, broadcastId } = await createLiveScenario();
+    const groups = ['first', 'second', 'third', 'fourth'].map((instanceName) => ({
+      storeId: store.id,
+      broadcastId,
+      viewerCap: 1000,
+      requests: Array.from({ length: 300 }, (_, index) => ({
+        kind: 'acquire' as const,
+        viewerKey: `${instanceName}${index}`,
+        shardIndex: null,
+      })),
+    }));
+
+    const results = await Promise.all(groups.map((group) => commitLeases(context, group)));
+
+    expect(results.flat().filter((shardIndex) => shardIndex !== null)).toHaveLength(1000);
   });
 
   it('renews a current viewer at the cap', async () => {

@@ -1,27 +1,13 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import {
-  applyLeaseRequests,
-  DAY_MS,
-  VIEWER_CAPS,
-  VIEWER_SHARD_CAPACITY,
-  type LeaseRequest,
-  type Store,
-  type ViewerShard,
-} from '@dangol/domain';
-import type { Transaction } from 'firebase-admin/firestore';
-import { findDocument, findStoreDocuments, setDocument } from '../core/documents';
+import type { LeaseRequest } from '@dangol/domain';
+import { findDocument } from '../core/documents';
 import { createGroupQueue } from '../core/groupQueue';
 import { deriveDocumentId } from '../core/identifiers';
 import type { ServerContext } from '../core/serverContext';
+import { commitLeases } from './commitLeases';
 
 const MAX_GROUP_SIZE = 3000;
 const BUSY_GROUP_INTERVAL_MS = 200;
-const SHARD_LIFETIME_MS = DAY_MS;
-// Independent of the store's cap, so that viewers admitted before a downgrade are still counted.
-const SHARD_INDEXES = Array.from(
-  { length: Math.ceil(VIEWER_CAPS.max / VIEWER_SHARD_CAPACITY) },
-  (_, index) => index,
-);
 
 export interface ViewerLeaseRequest {
   storeId: string;
@@ -37,62 +23,14 @@ export type ViewerLeaseResult =
   | { status: 'full' }
   | { status: 'not_live' };
 
-type QueuedRequest = ViewerLeaseRequest & LeaseRequest;
-
-async function readShards(
-  context: ServerContext,
-  transaction: Transaction,
-  { storeId, broadcastId }: ViewerLeaseRequest,
-  shardIndexes: readonly number[],
-): Promise<ViewerShard[]> {
-  const getShardId = (index: number): string => `${broadcastId}_${index}`;
-  const shardIds = shardIndexes.map(getShardId);
-  const storedShards = await findStoreDocuments(context, 'viewer_shards', storeId, shardIds, transaction);
-  return shardIndexes.map((index) => ({
-    id: getShardId(index),
-    store_id: storeId,
-    broadcast_id: broadcastId,
-    index,
-    leases: {},
-    peak_viewers: 0,
-    ...storedShards.get(getShardId(index)),
-    expires_at: context.clock.getNowMs() + SHARD_LIFETIME_MS,
-  }));
-}
-
-function commitLeases(
-  context: ServerContext,
-  store: Store,
-  requests: [QueuedRequest, ...QueuedRequest[]],
-): Promise<(number | null)[]> {
-  const namedIndexes = SHARD_INDEXES.filter((index) =>
-    requests.some(({ shardIndex }) => shardIndex === index),
-  );
-  const otherIndexes = SHARD_INDEXES.filter((index) => !namedIndexes.includes(index));
-  return context.firestore.runTransaction(async (transaction) => {
-    const shards = await readShards(context, transaction, requests[0], namedIndexes);
-    const nowMs = context.clock.getNowMs();
-    const hasOnlyRenewals = requests.every(
-      ({ kind, viewerKey }) =>
-        kind === 'acquire' && shards.some(({ leases }) => (leases[viewerKey] ?? 0) > nowMs),
-    );
-    if (!hasOnlyRenewals) shards.push(...(await readShards(context, transaction, requests[0], otherIndexes)));
-
-    const { shardIndexes, changedShards } = applyLeaseRequests(shards, requests, store.viewer_cap, nowMs);
-    for (const shard of changedShards) setDocument(context, transaction, 'viewer_shards', shard);
-    return shardIndexes;
-  });
-}
-
-const enqueueLeaseRequest = createGroupQueue<QueuedRequest, ViewerLeaseResult>({
+const enqueueLeaseRequest = createGroupQueue<ViewerLeaseRequest & LeaseRequest, ViewerLeaseResult>({
   maxGroupSize: MAX_GROUP_SIZE,
   async processGroup(context, _key, requests) {
-    const [firstRequest, ...otherRequests] = requests;
+    const [firstRequest] = requests;
     if (!firstRequest) return [];
     // Under load the next group grows meanwhile, which bounds each shard's write rate.
-    if (otherRequests.length > 0) await delay(BUSY_GROUP_INTERVAL_MS);
+    if (requests.length > 1) await delay(BUSY_GROUP_INTERVAL_MS);
 
-    // Read outside the transaction, so that viewers never lock the store that orders depend on.
     const [store, playback] = await Promise.all([
       findDocument(context, 'stores', firstRequest.storeId),
       findDocument(context, 'broadcast_playbacks', firstRequest.broadcastId),
@@ -100,7 +38,12 @@ const enqueueLeaseRequest = createGroupQueue<QueuedRequest, ViewerLeaseResult>({
     if (!playback || store?.live_broadcast_id !== playback.id)
       return requests.map(() => ({ status: 'not_live' }));
 
-    const shardIndexes = await commitLeases(context, store, [firstRequest, ...otherRequests]);
+    const shardIndexes = await commitLeases(context, {
+      storeId: store.id,
+      broadcastId: playback.id,
+      viewerCap: store.viewer_cap,
+      requests,
+    });
     return shardIndexes.map((shardIndex) =>
       shardIndex === null
         ? { status: 'full' }

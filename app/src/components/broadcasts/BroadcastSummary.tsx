@@ -18,7 +18,7 @@ function StatusPill({ broadcast, nowMs }: BroadcastSummaryProps): ReactElement |
   const remainingMs = broadcast.scheduled_at - nowMs;
   switch (broadcast.state) {
     case 'scheduled':
-      if (remainingMs < MINUTE_MS) return <Pill label={strings.readyToStart} tone="accent" />;
+      if (remainingMs < MINUTE_MS) return <Pill label={strings.dueNow} tone="accent" />;
       return <Pill label={strings.startsIn(formatDuration(remainingMs))} tone="info" />;
     case 'live':
       return <Pill label={common.live} tone="live" />;

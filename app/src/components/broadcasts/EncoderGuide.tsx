@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, spacing } from '../../constants';
+import { spacing } from '../../constants';
 import { useStrings } from '../../hooks/useStrings';
 import { AppText, Card, Chip, Divider } from '../common';
+import { NumberedSteps } from '../common/NumberedSteps';
 
 const ENCODER_PROGRAMS = ['obs', 'prism'] as const;
 
@@ -26,18 +27,7 @@ export function EncoderGuide(): ReactElement {
           ))}
         </View>
       </View>
-      {strings.steps[selectedProgram].map((step, index) => (
-        <View key={step} style={styles.step}>
-          <View style={styles.stepNumber}>
-            <AppText variant="pill" color="primary">
-              {index + 1}
-            </AppText>
-          </View>
-          <AppText color="body" style={styles.stepText}>
-            {step}
-          </AppText>
-        </View>
-      ))}
+      <NumberedSteps steps={strings.steps[selectedProgram]} />
       <Divider />
       <AppText variant="caption" color="secondary">
         {strings.recommendedSettings}
@@ -49,14 +39,4 @@ export function EncoderGuide(): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   programs: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: spacing.xs },
-  step: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  stepNumber: {
-    minWidth: 22,
-    minHeight: 22,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    backgroundColor: colors.primaryTint,
-  },
-  stepText: { flex: 1 },
 });

@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.input,
     backgroundColor: lightTheme.background,
   },
-  value: { flex: 1, paddingVertical: spacing.sm },
+  value: { flex: 1, minWidth: 0, paddingVertical: spacing.sm },
   keyFooter: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: -spacing.sm },
   keyHint: { flex: 1 },
 });

@@ -17,20 +17,17 @@ interface FeaturedProductsSectionProps {
   onChange: (productIds: string[]) => void;
 }
 
-function ProductTile({
-  product,
-  position,
-}: Pick<FeaturedProduct, 'product'> & { position: number }): ReactElement {
+function ProductTile({ product, position }: { product: FeaturedProduct; position: number }): ReactElement {
   return (
     <View style={styles.tile}>
-      <Thumbnail url={product?.images[0]} size={TILE_SIZE} />
+      <Thumbnail url={product.imageUrl} size={TILE_SIZE} />
       <View style={styles.positionBadge}>
         <AppText variant="pill" color="onPrimary">
           {position}
         </AppText>
       </View>
       <AppText variant="caption" color="body" numberOfLines={1}>
-        {product?.name ?? ' '}
+        {product.name || ' '}
       </AppText>
     </View>
   );
@@ -62,7 +59,7 @@ export function FeaturedProductsSection({
           horizontal
           showsHorizontalScrollIndicator={false}
           data={featuredProducts}
-          renderItem={({ item, index }) => <ProductTile product={item.product} position={index + 1} />}
+          renderItem={({ item, index }) => <ProductTile product={item} position={index + 1} />}
           contentContainerStyle={styles.tiles}
         />
       )}

@@ -50,22 +50,22 @@ export function ReorderProductsSheet({
       onChange([...otherIds.slice(0, toIndex), selectedId, ...otherIds.slice(toIndex)]);
   }
 
-  function renderProduct({ id, product }: FeaturedProduct, index: number): ReactElement {
+  function renderProduct({ id, name, imageUrl }: FeaturedProduct, index: number): ReactElement {
     const isSelected = id === selectedId;
     return (
       <Touchable
         role="radio"
         aria-checked={isSelected}
-        aria-label={strings.numberedProduct(index + 1, product?.name ?? common.loading)}
+        aria-label={strings.numberedProduct(index + 1, name)}
         onPress={() => setSelectedId(id)}
         style={[styles.row, isSelected && styles.selectedRow]}
       >
         <AppText variant="subtitle" color="secondary" align="center" style={styles.position}>
           {index + 1}
         </AppText>
-        <Thumbnail url={product?.images[0]} size={44} />
+        <Thumbnail url={imageUrl} size={44} />
         <AppText variant="subtitle" numberOfLines={2} style={styles.name}>
-          {product?.name}
+          {name}
         </AppText>
         {isSelected && <Icon name="checkmark-circle" size={22} color={colors.primary} />}
       </Touchable>

@@ -46,7 +46,7 @@ export function MailStatusRow({ settlement }: { settlement: Settlement | null })
       {...MAIL_APPEARANCES[status]}
       title={strings.mailStatuses[status]}
       subtitle={
-        status === 'sent' && sentAtMs !== null ? `${address} · ${formatRecentTime(sentAtMs)}` : address
+        status === 'sent' && sentAtMs !== null ? `${address}\n${formatRecentTime(sentAtMs)}` : address
       }
       isDestructive={status === 'failed'}
       trailing={status === 'sending' ? spinner : resendButton}

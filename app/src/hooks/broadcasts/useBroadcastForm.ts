@@ -6,7 +6,6 @@ import {
   type Broadcast,
   type BroadcastInput,
   type Channel,
-  type Product,
   type VideoChannelKind,
 } from '@dangol/domain';
 import { useForm, type Form } from '../useForm';
@@ -31,8 +30,9 @@ export interface BroadcastFormOptions {
 
 export interface FeaturedProduct {
   id: string;
-  /** Null while it is loading. */
-  product: Product | null;
+  /** Empty while the product is loading. */
+  name: string;
+  imageUrl: string | null;
 }
 
 interface BroadcastFormState {
@@ -65,6 +65,7 @@ function createInitialValues(
 
 export function useBroadcastForm(options: BroadcastFormOptions): BroadcastFormState {
   const { savedBroadcast, template, channels, onSaved } = options;
+  const strings = useStrings().broadcasts.form;
   const callAction = useCallSellerAction();
   const nowMs = useServerNow(MINUTE_MS);
   const cover = useMediaUpload({
@@ -74,7 +75,7 @@ export function useBroadcastForm(options: BroadcastFormOptions): BroadcastFormSt
   const form = useForm({
     initialValues: createInitialValues(options, nowMs),
     validate: (values) => validateBroadcastInput(values, savedBroadcast, nowMs),
-    messages: useStrings().broadcasts.form.messages,
+    messages: strings.messages,
     errorFields: { broadcast_time_invalid: 'scheduledAt' },
     async onSubmit(values) {
       const { broadcastId } = await callAction('saveBroadcast', {
@@ -92,6 +93,10 @@ export function useBroadcastForm(options: BroadcastFormOptions): BroadcastFormSt
   const productIds = form.values.featuredProductIds;
   const productQuery = useDocuments('products', productIds, { isCached: false });
   const productsById = new Map(productQuery.documents.map((product) => [product.id, product]));
-  const featuredProducts = productIds.map((id) => ({ id, product: productsById.get(id) ?? null }));
+  const missingName = productQuery.isLoading || productQuery.errorMessage ? '' : strings.deletedProduct;
+  const featuredProducts = productIds.map((id) => {
+    const product = productsById.get(id);
+    return { id, name: product?.name ?? missingName, imageUrl: product?.images[0] ?? null };
+  });
   return { form, cover, featuredProducts, nowMs };
 }

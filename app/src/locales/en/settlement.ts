@@ -36,7 +36,7 @@ export const settlement = {
     saved: { title: 'Replay saved', message: 'On your store now' },
     failed: {
       title: 'Replay processing failed — retry',
-      message: 'Your orders and statement are not affected',
+      message: 'Your sales are not affected',
     },
   },
   watch: 'Watch',

@@ -28,7 +28,7 @@ export const settlement: typeof english = {
     none: { title: '다시보기 없음', message: '녹화되지 않은 방송이에요' },
     processing: { title: '다시보기 저장 중', message: '화면을 나가도 계속 저장돼요' },
     saved: { title: '다시보기 저장 완료', message: '스토어에서 볼 수 있어요' },
-    failed: { title: '다시보기 처리 실패 — 다시 시도해 주세요', message: '주문과 정산에는 영향이 없어요' },
+    failed: { title: '다시보기 저장 실패', message: '주문과 정산에는 영향이 없어요' },
   },
   watch: '보기',
   notEndedTitle: '아직 정산 전이에요',

@@ -1,5 +1,5 @@
 import { areSettlementTotalsEqual, formatStatementText } from '@dangol/domain';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Banner, Button, Card, EmptyState, ListGroup, QueryFallback, Screen } from '../../components/common';
 import { MailStatusRow } from '../../components/settlement/MailStatusRow';
 import { NetSalesCard } from '../../components/settlement/NetSalesCard';
@@ -37,6 +37,10 @@ export function SettlementScreen({ navigation, route }: StackScreenProps<'Settle
   } = useSettlement(broadcastId);
   const latestSettlement = settlements[0] ?? null;
   const statement = currentStatement ?? latestSettlement;
+  // A failure moves its card to the top, where it stays, so that a retry shows its outcome in place.
+  const [hasSeenFailure, setHasSeenFailure] = useState(false);
+  const hasFailure = latestSettlement?.mail_status === 'failed' || broadcast?.replay_status === 'failed';
+  if (hasFailure && !hasSeenFailure) setHasSeenFailure(true);
 
   if (broadcast && broadcast.state !== 'ended' && !broadcastQuery.isFromCache) {
     return (
@@ -58,6 +62,15 @@ export function SettlementScreen({ navigation, route }: StackScreenProps<'Settle
   const duration = formatDuration(statement.ended_at - statement.started_at);
   // Figures that differ from every issued statement are shared without a revision number.
   const sharedStatement = latestSettlement && !isOutdated ? latestSettlement : { ...statement, revision: 1 };
+
+  const deliveryCard = (
+    <ListGroup>
+      {(latestSettlement !== null || broadcast.latest_statement === null) && (
+        <MailStatusRow settlement={latestSettlement} />
+      )}
+      <ReplayStatusRow broadcast={broadcast} />
+    </ListGroup>
+  );
 
   function openOrders(): void {
     const params = { broadcastId, state: unpaidOrderCount > 0 ? ('pending' as const) : undefined };
@@ -96,17 +109,13 @@ export function SettlementScreen({ navigation, route }: StackScreenProps<'Settle
         <Banner tone="neutral" message={strings.showingStatement} />
       )}
       <NetSalesCard totals={statement} />
+      {hasSeenFailure && deliveryCard}
       {isOutdated && <RevisionCard settlement={latestSettlement} currentTotals={statement} />}
       <Card>
         <SettlementTotalsTable totals={statement} />
       </Card>
       <SalesChartCard statement={statement} />
-      <ListGroup>
-        {(latestSettlement !== null || broadcast.latest_statement === null) && (
-          <MailStatusRow settlement={latestSettlement} />
-        )}
-        <ReplayStatusRow broadcast={broadcast} />
-      </ListGroup>
+      {!hasSeenFailure && deliveryCard}
       {statement.sales_by_product.length > 0 && <ProductSalesSection statement={statement} />}
       {settlements.length > 0 && <StatementsSection settlements={settlements} />}
     </Screen>
