@@ -25,7 +25,11 @@ export function StorePreview({ branding, logo, url }: StorePreviewProps): ReactE
   return (
     <View style={styles.backdrop} testID="store-preview">
       <View style={styles.card}>
-        {!isKeyboardVisible && <View style={[styles.banner, { backgroundColor: brandColor }]} />}
+        {!isKeyboardVisible && (
+          <View style={[styles.banner, { backgroundColor: brandColor }]}>
+            <Pill label={preview.label} icon="eye-outline" />
+          </View>
+        )}
         <View style={styles.identity}>
           <View
             style={[styles.logoRing, { borderColor: brandColor }, !isKeyboardVisible && styles.raisedLogo]}
@@ -41,11 +45,10 @@ export function StorePreview({ branding, logo, url }: StorePreviewProps): ReactE
             <AppText variant="title" numberOfLines={1}>
               {name}
             </AppText>
-            <AppText variant="caption" color="secondary" numberOfLines={1} ellipsizeMode="head">
+            <AppText variant="caption" color="secondary" numberOfLines={1} ellipsizeMode="middle">
               {url ? formatAddress(url) : preview.addressPlaceholder}
             </AppText>
           </View>
-          <Pill label={preview.label} icon="eye-outline" />
         </View>
         {!isKeyboardVisible && (
           <View style={styles.nickname}>
@@ -63,7 +66,7 @@ export function StorePreview({ branding, logo, url }: StorePreviewProps): ReactE
 const styles = StyleSheet.create({
   backdrop: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md, backgroundColor: colors.header },
   card: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.white },
-  banner: { height: 28 },
+  banner: { alignItems: 'flex-end', padding: 6 },
   identity: {
     flexDirection: 'row',
     alignItems: 'center',

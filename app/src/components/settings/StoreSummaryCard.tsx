@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants';
+import { colors, spacing } from '../../constants';
 import { useStoreUrl } from '../../hooks/settings/useStoreUrl';
 import { useServices } from '../../hooks/useServices';
 import { useStore } from '../../hooks/useSession';
@@ -21,7 +21,7 @@ export function StoreSummaryCard(): ReactElement {
           <AppText variant="heading" numberOfLines={2}>
             {store.name}
           </AppText>
-          <AppText variant="caption" color="body" numberOfLines={1} ellipsizeMode="head" selectable>
+          <AppText variant="caption" color="body" numberOfLines={1} ellipsizeMode="middle" selectable>
             {url ? formatAddress(url) : store.slug}
           </AppText>
         </View>
@@ -38,11 +38,11 @@ export function StoreSummaryCard(): ReactElement {
         <Button
           label={common.share}
           icon="share-outline"
-          variant="tint"
+          variant="outline"
           size="small"
           isDisabled={!url}
           onPress={() => url && void shareText(url)}
-          style={styles.fill}
+          style={[styles.fill, styles.outline]}
         />
       </View>
     </HeroCard>
@@ -52,5 +52,7 @@ export function StoreSummaryCard(): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  // The theme's outline colour is too faint on the gradient.
+  outline: { borderColor: colors.dashedBorder },
   fill: { flex: 1 },
 });

@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
   // The image has the splash screen's wide transparent margin.
   mark: { width: 60, height: 60, marginVertical: -spacing.sm, marginRight: -spacing.sm },
   appName: { flex: 1 },
-  pitch: { gap: 6, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+  pitch: { gap: 6, paddingTop: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
   headline: { lineHeight: 40 },
   actions: { gap: 10, paddingHorizontal: spacing.xl },
 });

@@ -33,9 +33,8 @@ it('keeps a Google sign-in across a restart', async () => {
   await quitApp();
 
   const { auth } = await renderApp(backend);
-  await auth.authStateReady();
 
-  expect(auth.currentUser?.providerData).toMatchObject([{ providerId: 'google.com' }]);
+  await waitFor(() => expect(auth.currentUser?.providerData).toMatchObject([{ providerId: 'google.com' }]));
   expect(await screen.findByText(/15 days left/)).toBeOnTheScreen();
 });
 
