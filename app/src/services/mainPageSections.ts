@@ -1,10 +1,6 @@
-import { SECOND_MS, type MainPageSection } from '@dangol/domain';
+import type { MainPageSection } from '@dangol/domain';
 import { doc, writeBatch, type Firestore } from 'firebase/firestore';
-import { AppError } from '../lib/appError';
-import { toDatabaseError } from './database/listenToQuery';
-
-/** The SDK leaves a write pending for as long as the connection is down. */
-const WRITE_TIMEOUT_MS = 15 * SECOND_MS;
+import { confirmWrite } from './database/confirmWrite';
 
 /** Stores each section's index as its position. Rejects with an AppError. */
 export function saveMainPageSections(
@@ -15,15 +11,5 @@ export function saveMainPageSections(
   sections.forEach(({ id, visible }, position) =>
     batch.update(doc(firestore, 'main_page_sections', id), { position, visible }),
   );
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () =>
-        reject(new AppError('connection_failed', `Section write timed out: timeoutMs=${WRITE_TIMEOUT_MS}`)),
-      WRITE_TIMEOUT_MS,
-    );
-    batch
-      .commit()
-      .then(resolve, (error: unknown) => reject(toDatabaseError(error)))
-      .finally(() => clearTimeout(timer));
-  });
+  return confirmWrite(batch.commit());
 }

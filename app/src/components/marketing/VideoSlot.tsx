@@ -51,15 +51,16 @@ function PickedVideo({ media, item }: { media: MediaUploadState; item: MediaItem
           onPress={() => media.remove(item.id)}
         />
       </View>
-      {url && (
+      {/* Also shown during the upload, so that the fields below do not move when it finishes. */}
+      {status !== 'failed' && (
         <View style={styles.row}>
           <Button
             label={marketing.clips.play}
             icon="play"
             variant="tint"
             size="small"
-            isDisabled={isOffline}
-            onPress={() => playClip(url)}
+            isDisabled={isOffline || url === null}
+            onPress={() => url && playClip(url)}
             style={styles.button}
           />
           <Button
@@ -116,7 +117,7 @@ export function VideoSlot({
 
 const styles = StyleSheet.create({
   emptySlot: {
-    minHeight: 112,
+    minHeight: 126,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

@@ -85,7 +85,7 @@ export function ProductForm({ source }: { source: ProductFormSource }): ReactEle
             />
           )}
         </View>
-        {isEditing && (
+        {isEditing && combinations.length === 0 && (
           <AppText variant="caption" color="secondary">
             {strings.stockEditHint}
           </AppText>

@@ -101,7 +101,7 @@ export function ProductPickerSheet({
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: spacing.gutter },
+  search: { marginHorizontal: spacing.gutter, marginBottom: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   mark: {
     minWidth: 28,

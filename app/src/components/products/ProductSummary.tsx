@@ -22,9 +22,11 @@ export function ProductSummary({
 }): ReactElement {
   const strings = useStrings().products;
   const { minKrw, maxKrw } = getPriceRange(product);
+  const soldOutCount = product.variants.filter((variant) => variant.stock === 0).length;
+  const isPartlySoldOut = product.stock > 0 && soldOutCount > 0;
   const notes = [
     product.stock > 0 && !isLowStock(product) && strings.stockCount(product.stock),
-    product.variants.length > 0 && strings.variantCount(product.variants.length),
+    product.variants.length > 0 && !isPartlySoldOut && strings.variantCount(product.variants.length),
     product.supplier_item_id !== null && strings.supplied,
   ].filter(Boolean);
 
@@ -41,6 +43,7 @@ export function ProductSummary({
         <View style={styles.details}>
           <Pill label={strings.statuses[product.status]} tone={STATUS_TONES[product.status]} />
           {isLowStock(product) && <Pill label={strings.lowStock(product.stock)} tone="warning" />}
+          {isPartlySoldOut && <Pill label={strings.soldOutVariants(soldOutCount)} tone="warning" />}
           {notes.length > 0 && (
             <AppText variant="caption" color="secondary" style={styles.notes}>
               {notes.join(' · ')}

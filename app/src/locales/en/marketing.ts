@@ -7,6 +7,7 @@ export const marketing = {
   heroTitle: 'Your store, your regulars',
   heroMessage: 'Keep selling between broadcasts with clips, invites and a main page that is yours.',
   viewStore: 'View your store',
+  mostWatched: 'Most watched',
   ownerOnly: 'Only the owner can change this',
   clips: {
     title: 'Short clips',
@@ -37,7 +38,7 @@ export const marketing = {
     uploadFailed: 'Upload failed',
     removeVideo: 'Remove video',
     clipTitle: 'Title',
-    clipTitlePlaceholder: 'Three ways to wear the wrap coat',
+    clipTitlePlaceholder: 'e.g. Three ways to wear it',
     cover: 'Cover',
     coverHint: "Optional. Without one, the first linked product's photo is shown.",
     products: 'Linked products',

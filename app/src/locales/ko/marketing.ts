@@ -7,6 +7,7 @@ export const marketing: typeof english = {
   heroTitle: '내 스토어, 내 단골',
   heroMessage: '숏클립, 친구 초대, 나만의 메인 페이지로 방송이 없는 날에도 판매하세요.',
   viewStore: '내 스토어 보기',
+  mostWatched: '많이 본 숏클립',
   ownerOnly: '운영자만 바꿀 수 있어요',
   clips: {
     title: '숏클립',
@@ -36,7 +37,7 @@ export const marketing: typeof english = {
     uploadFailed: '업로드 실패',
     removeVideo: '영상 삭제',
     clipTitle: '제목',
-    clipTitlePlaceholder: '랩 코트 세 가지 코디법',
+    clipTitlePlaceholder: '예: 랩 코트 세 가지 코디법',
     cover: '커버',
     coverHint: '선택 사항이에요. 없으면 첫 번째 연결 상품의 사진을 보여 줘요.',
     products: '연결 상품',

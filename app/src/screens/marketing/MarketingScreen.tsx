@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Button, HeroCard, ListGroup, ListRow, Screen } from '../../components/common';
+import { MostWatchedClips } from '../../components/marketing/MostWatchedClips';
 import { spacing } from '../../constants';
 import { useOpenStore } from '../../hooks/marketing/useOpenStore';
 import { useIsOwner, useStore } from '../../hooks/useSession';
@@ -58,6 +59,7 @@ export function MarketingScreen({ navigation }: StackScreenProps<'Marketing'>): 
           onPress={() => navigation.navigate('MainPageEditor')}
         />
       </ListGroup>
+      <MostWatchedClips />
     </Screen>
   );
 }
