@@ -8,12 +8,12 @@ import type { SocialPlatforms } from '../../../functions/src/adapters/social/soc
 import { DEV_SOCIAL_CLIENT } from './devSocialClient';
 
 /** Faster than production, because the fakes have no quota to save. */
-export const DEV_POLL_INTERVAL_MS = SECOND_MS;
+const DEV_POLL_INTERVAL_MS = SECOND_MS;
 
 /** `fakeServerUrl` is where the routes of createFakeSocialServer are mounted. */
 export function createDevSocialPlatforms(
   fakeServerUrl: string,
-  requestTimeoutMs = PLATFORM_REQUEST_TIMEOUT_MS,
+  { requestTimeoutMs = PLATFORM_REQUEST_TIMEOUT_MS, pollIntervalMs = DEV_POLL_INTERVAL_MS } = {},
 ): Required<SocialPlatforms> {
   return {
     video_a: createYouTubePlatform({
@@ -22,14 +22,14 @@ export function createDevSocialPlatforms(
       oauthUrl: `${fakeServerUrl}/youtube/oauth`,
       apiUrl: `${fakeServerUrl}/youtube/v3`,
       requestTimeoutMs,
-      minPollIntervalMs: DEV_POLL_INTERVAL_MS,
+      minPollIntervalMs: pollIntervalMs,
     }),
     video_b: createFacebookPlatform({
       ...DEV_SOCIAL_CLIENT,
       authorizationUrl: `${fakeServerUrl}/facebook/authorize`,
       graphUrl: `${fakeServerUrl}/facebook/graph`,
       requestTimeoutMs,
-      pollIntervalMs: DEV_POLL_INTERVAL_MS,
+      pollIntervalMs,
     }),
   };
 }

@@ -14,8 +14,9 @@ it.each([
   [{ channel: undefined }, 'disconnected'],
   [{ channel: { status: 'disconnected' } }, 'disconnected'],
   [{ channel: { status: 'error' } }, 'needs_reconnect'],
-  [{ channel: { status: 'error' }, relay: { status: 'paused' } }, 'chat_paused'],
-  [{ relay: { status: 'paused' } }, 'chat_paused'],
+  [{ channel: { status: 'error' }, relay: { status: 'paused', has_remote_broadcast: true } }, 'chat_paused'],
+  [{ relay: { status: 'paused', has_remote_broadcast: true } }, 'chat_paused'],
+  [{ relay: { status: 'paused', has_remote_broadcast: false } }, 'not_streaming'],
   [{ isConfigured: false }, 'not_configured'],
 ] as const)('reports a connected channel changed by %j as %s', (changedFacts, expectedCondition) => {
   expect(getChannelCondition({ ...connectedFacts, ...changedFacts })).toBe(expectedCondition);

@@ -14,6 +14,8 @@ export interface ChatRelay extends StoreDocument {
   status: 'connecting' | 'active' | 'paused' | 'ended';
   pause_reason: RelayPauseReason | null;
   paused_at: number | null;
+  /** False until the platform has created its broadcast. A pause before that holds up video as well as chat. */
+  has_remote_broadcast: boolean;
   /** The platform's own audience. Null until it reports one. */
   viewer_count: number | null;
   /** Incremented only to invoke `relayChat` again. */

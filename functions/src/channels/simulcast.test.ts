@@ -40,6 +40,17 @@ it('lists the other platform while one fails to start', async () => {
   expect(await listSimulcastDestinations(context, broadcast)).toMatchObject([{ kind: 'video_b' }]);
 });
 
+it('tells a pause before the start from a pause of chat alone', async () => {
+  const { startRelay, runStep, getRelay, fakes } = await createSimulcastTest();
+  await startRelay('video_b');
+  for (const source of SOCIAL_CHAT_KINDS) fakes.social[source].setFault('outage');
+
+  for (const source of SOCIAL_CHAT_KINDS) await runStep(source);
+
+  expect(await getRelay('video_a')).toMatchObject({ status: 'paused', has_remote_broadcast: false });
+  expect(await getRelay('video_b')).toMatchObject({ status: 'paused', has_remote_broadcast: true });
+});
+
 it('keeps forwarding video after the tokens expire', async () => {
   const { startRelay, runStep, broadcast, context } = await createSimulcastTest();
   (await startRelay('video_a')).expireTokens();

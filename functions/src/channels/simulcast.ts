@@ -43,6 +43,7 @@ export function enqueueSimulcastStart(
       status: 'connecting',
       pause_reason: null,
       paused_at: null,
+      has_remote_broadcast: false,
       viewer_count: null,
       restart_count: 0,
     });

@@ -142,7 +142,9 @@ it('pauses a platform that stops answering, continues the other, and then stores
   const youtube = await startRelay('video_a');
   const facebook = await startRelay('video_b');
   const { video_a: defaultAdapter } = context.socialPlatforms;
-  context.socialPlatforms.video_a = createDevSocialPlatforms(`${fakes.url}/social`, 200).video_a;
+  context.socialPlatforms.video_a = createDevSocialPlatforms(`${fakes.url}/social`, {
+    requestTimeoutMs: 200,
+  }).video_a;
   youtube.setFault('stall');
   youtube.postComment({ authorName: 'Sora', body: 'missed' });
   facebook.postComment({ authorName: 'Hana', body: 'meanwhile' });

@@ -32,8 +32,11 @@ export async function startRemoteBroadcast(
     failure_count: 0,
     available_at: context.clock.getNowMs() + LEASE_DURATION_MS,
   };
-  const nextState = await commitRelayChanges(context, state, { lease }, (transaction) =>
-    saveDestinationUrl(context, transaction, broadcast, source, destinationUrl),
+  const nextState = await commitRelayChanges(
+    context,
+    state,
+    { relay: { has_remote_broadcast: true }, lease },
+    (transaction) => saveDestinationUrl(context, transaction, broadcast, source, destinationUrl),
   );
   if (nextState) return nextState;
 

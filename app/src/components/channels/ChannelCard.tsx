@@ -1,6 +1,6 @@
 import type { ChannelCondition } from '@dangol/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing, type Tone } from '../../constants';
 import type { ChannelSummary } from '../../hooks/channels/useChannelOverview';
 import { useIsOwner } from '../../hooks/useSession';
@@ -12,6 +12,7 @@ const CONDITION_TONES: Record<ChannelCondition, Tone> = {
   always_on: 'neutral',
   connected: 'success',
   chat_paused: 'warning',
+  not_streaming: 'warning',
   needs_reconnect: 'danger',
   disconnected: 'neutral',
   not_configured: 'neutral',
@@ -40,25 +41,29 @@ export function ChannelCard({
   const { kind, name, description, condition, channel, problem } = summary;
   const hasDetails = channel !== null && kind !== 'store';
   const buttonProps = { size: 'small', isLoading: isConnecting, isDisabled, onPress: onConnect } as const;
+  const canConnect = isOwner && condition === 'disconnected';
+  const statusTone = problem?.needsReconnect ? 'danger' : CONDITION_TONES[condition];
 
-  const trailing =
-    isOwner && condition === 'disconnected' ? (
-      <Button
-        {...buttonProps}
-        variant="outline"
-        label={strings.connect}
-        accessibilityLabel={strings.connectChannel(name)}
-      />
-    ) : (
-      <View style={styles.status}>
-        <Pill
-          label={strings.statuses[condition]}
-          tone={problem?.needsReconnect ? 'danger' : CONDITION_TONES[condition]}
-        />
-        {hasDetails && <Icon name="chevron-forward" size={16} />}
-      </View>
-    );
-  const heading = <ChannelHeading kind={kind} title={name} description={description} trailing={trailing} />;
+  const heading = (
+    <ChannelHeading
+      kind={kind}
+      title={name}
+      description={description}
+      badge={!canConnect && <Pill label={strings.statuses[condition]} tone={statusTone} />}
+      trailing={
+        canConnect ? (
+          <Button
+            {...buttonProps}
+            variant="outline"
+            label={strings.connect}
+            accessibilityLabel={strings.connectChannel(name)}
+          />
+        ) : (
+          hasDetails && <Icon name="chevron-forward" size={18} />
+        )
+      }
+    />
+  );
 
   return (
     <Card style={styles.card} testID={`channel-${kind}`}>
@@ -76,7 +81,4 @@ export function ChannelCard({
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  status: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-});
+const styles = StyleSheet.create({ card: { gap: spacing.md } });

@@ -7,7 +7,8 @@ import { useIsOffline } from '../../hooks/useConnection';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import type { Form } from '../../hooks/useForm';
 import { useStrings } from '../../hooks/useStrings';
-import { AppText, Banner, Button, Card, NumberedSteps, Pill, Skeleton, TextField } from '../common';
+import { AppText, Banner, Button, Card, Pill, Skeleton, TextField } from '../common';
+import { NumberedSteps } from '../common/NumberedSteps';
 import { ChannelHeading } from './ChannelHeading';
 
 function KeyForm({ form }: { form: Form<InstagramDestination> }): ReactElement {
@@ -62,7 +63,7 @@ export function InstagramKeyCard({ broadcastId }: { broadcastId: string }): Reac
         kind="video_c"
         title={strings.keyTitle}
         description={strings.keySubtitle}
-        trailing={
+        badge={
           isStatusUnknown ? (
             <Skeleton width={56} height={20} borderRadius={radius.round} />
           ) : (

@@ -56,16 +56,18 @@ export function useChannelOverview(): ChannelOverview {
   function getProblem(channel: Channel | null, relay: ChatRelay | undefined): ChannelSummary['problem'] {
     if (!channel || !isSocialChatKind(channel.kind)) return null;
     const platform = common.channelNames[channel.kind];
+    const videoNotice = relay && !relay.has_remote_broadcast ? strings.videoNotStarted : null;
     if (channel.last_error) {
       const sentences = [
         strings.faults[channel.last_error](platform, formatRecentTime(channel.updated_at)),
-        liveBroadcastId && strings.broadcastStillRunning,
+        liveBroadcastId && (videoNotice ?? strings.broadcastStillRunning),
         isOwner ? !liveBroadcastId && strings.reconnectBeforeBroadcast : strings.askOwner,
       ];
       return { message: sentences.filter(Boolean).join(' '), needsReconnect: true };
     }
     if (!relay?.pause_reason) return null;
-    return { message: strings.pauseReasons[relay.pause_reason](platform), needsReconnect: false };
+    const sentences = [strings.pauseReasons[relay.pause_reason](platform), videoNotice];
+    return { message: sentences.filter(Boolean).join(' '), needsReconnect: false };
   }
 
   function getSummary(kind: ChannelKind): ChannelSummary {

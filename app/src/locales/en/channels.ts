@@ -12,13 +12,14 @@ export const channels = {
   videoOnly: 'Video only, with a stream key',
   accountWithChat: (accountName: string): string => `${accountName} · video and chat`,
   accountWithoutChat: (accountName: string): string => `${accountName} · video only, no chat`,
-  messengerPitch: 'Send a link when viewers text you',
+  messengerPitch: 'Answers texts with a link',
   messengerSummary: (nickname: string): string => `Viewers text “${nickname}” for a link`,
   notConfigured: "Dangol hasn't set this up yet",
   statuses: {
     always_on: 'Always on',
     connected: 'Connected',
     chat_paused: 'Chat paused',
+    not_streaming: 'Not live',
     needs_reconnect: 'Needs you',
     disconnected: 'Not connected',
     not_configured: 'Unavailable',
@@ -39,6 +40,7 @@ export const channels = {
       `${platform} stopped this account from going live (${time}). Fix it there, then reconnect.`,
   } satisfies Record<ChannelFault, (platform: string, time: string) => string>,
   broadcastStillRunning: 'Your broadcast is still running.',
+  videoNotStarted: 'Your video hasn’t started there.',
   reconnectBeforeBroadcast: 'Reconnect before your next broadcast.',
   askOwner: 'Ask the owner to reconnect.',
   pauseReasons: {

@@ -18,6 +18,7 @@ export const channels: typeof english = {
     always_on: '항상 켜짐',
     connected: '연결됨',
     chat_paused: '채팅 멈춤',
+    not_streaming: '송출 안 됨',
     needs_reconnect: '확인 필요',
     disconnected: '연결 안 됨',
     not_configured: '준비 중',
@@ -38,6 +39,7 @@ export const channels: typeof english = {
       `${time}에 ${platform}에서 이 계정의 라이브를 제한했어요. 먼저 제한을 풀어야 해요.`,
   },
   broadcastStillRunning: '방송은 계속 진행 중이에요.',
+  videoNotStarted: '이 채널에는 영상도 아직 나가지 않고 있어요.',
   reconnectBeforeBroadcast: '다음 방송 전에 다시 연결해 주세요.',
   askOwner: '대표님께 다시 연결을 요청해 주세요.',
   pauseReasons: {

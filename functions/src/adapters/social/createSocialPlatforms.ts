@@ -13,6 +13,8 @@ import { createYouTubeClient, type YouTubeSettings } from './youtubeClient';
 
 const GRAPH_API_VERSION = 'v26.0';
 
+export const POLL_INTERVALS_MS = { video_a: 5 * SECOND_MS, video_b: 2 * SECOND_MS };
+
 export function createYouTubePlatform(settings: YouTubeSettings): SocialPlatform {
   const client = createYouTubeClient(settings);
   return {
@@ -41,7 +43,7 @@ export function createSocialPlatforms({ youtube, facebook }: OAuthClients): Soci
         oauthUrl: 'https://oauth2.googleapis.com',
         apiUrl: 'https://youtube.googleapis.com/youtube/v3',
         requestTimeoutMs: PLATFORM_REQUEST_TIMEOUT_MS,
-        minPollIntervalMs: 5 * SECOND_MS,
+        minPollIntervalMs: POLL_INTERVALS_MS.video_a,
       }),
     video_b:
       facebook &&
@@ -50,7 +52,7 @@ export function createSocialPlatforms({ youtube, facebook }: OAuthClients): Soci
         authorizationUrl: `https://www.facebook.com/${GRAPH_API_VERSION}/dialog/oauth`,
         graphUrl: `https://graph.facebook.com/${GRAPH_API_VERSION}`,
         requestTimeoutMs: PLATFORM_REQUEST_TIMEOUT_MS,
-        pollIntervalMs: 2 * SECOND_MS,
+        pollIntervalMs: POLL_INTERVALS_MS.video_b,
       }),
   };
 }
