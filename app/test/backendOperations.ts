@@ -1,10 +1,12 @@
 import type { CollectionDocuments, CollectionName } from '@dangol/domain';
 import type { Backend } from '../../dev/backend/startBackend';
 import { insertBroadcast } from '../../dev/fixtures/broadcastFixtures';
+import { placeManyOrders } from '../../dev/fixtures/bulkOrderFixtures';
 import { insertMember } from '../../dev/fixtures/memberFixtures';
 import { placeFixtureOrder } from '../../dev/fixtures/orderFixtures';
 import { insertProduct } from '../../dev/fixtures/productFixtures';
 import { insertStore } from '../../dev/fixtures/storeFixtures';
+import { postStoreChatMessage } from '../../functions/src/chat/postStoreChatMessage';
 import type { ServerContext } from '../../functions/src/core/serverContext';
 
 /** What a Jest test can ask of the backend process. Arguments and results cross the process boundary as JSON. */
@@ -22,7 +24,9 @@ export function createBackendOperations(backend: Backend) {
     insertProduct: bindContext(insertProduct),
     insertMember: bindContext(insertMember),
     insertBroadcast: bindContext(insertBroadcast),
+    placeManyOrders: bindContext(placeManyOrders),
     placeFixtureOrder: bindContext(placeFixtureOrder),
+    postStoreChatMessage: bindContext(postStoreChatMessage),
     createSignInToken: backend.createSignInToken,
     callAction: backend.callAction,
     postWebhook: backend.postWebhook,

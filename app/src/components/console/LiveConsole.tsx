@@ -12,6 +12,7 @@ import { EndBroadcastButton } from './EndBroadcastButton';
 import { OrdersPanel } from './orders/OrdersPanel';
 import { ConsoleProducts } from './products/ConsoleProducts';
 import { BroadcastHealthProvider } from './status/BroadcastHealthProvider';
+import { ConsoleNotices } from './status/ConsoleNotices';
 import { ConsoleSummary, type SummarySize } from './status/ConsoleSummary';
 import { StatusSheet } from './status/StatusSheet';
 import { StreamStateLabel } from './status/StreamStateLabel';
@@ -47,12 +48,20 @@ export function LiveConsole({ broadcast }: { broadcast: Broadcast }): ReactEleme
   const [tab, setTab] = useState<ConsoleTab>('chat');
   const [chatFilter, setChatFilter] = useState<ChatFilter>('all');
   const [openSheet, setOpenSheet] = useState<'products' | 'status' | null>(null);
+  const [dismissedNoticeIds, setDismissedNoticeIds] = useState<string[]>([]);
   const retryFeeds = useConsoleFeeds(broadcast.id, chatFilter);
   const { height, fontScale } = useWindowDimensions();
   const isTypingReply = useIsKeyboardVisible() && openSheet === null;
   const restingSize: SummarySize = height / fontScale >= MIN_HEIGHT_FOR_FULL_SUMMARY ? 'full' : 'compact';
   const size = isTypingReply ? 'line' : restingSize;
   const openProducts = (): void => setOpenSheet('products');
+  const notices = (
+    <ConsoleNotices
+      broadcastId={broadcast.id}
+      dismissedIds={dismissedNoticeIds}
+      onDismiss={(noticeId) => setDismissedNoticeIds([...dismissedNoticeIds, noticeId])}
+    />
+  );
 
   return (
     <BroadcastHealthProvider broadcast={broadcast}>
@@ -73,13 +82,14 @@ export function LiveConsole({ broadcast }: { broadcast: Broadcast }): ReactEleme
         <ChatPanel
           broadcast={broadcast}
           filter={chatFilter}
+          notices={notices}
           isKeyboardVisible={isTypingReply}
           onChangeFilter={setChatFilter}
           onOpenProducts={openProducts}
           onRetry={retryFeeds}
         />
       ) : (
-        <OrdersPanel broadcast={broadcast} onOpenProducts={openProducts} onRetry={retryFeeds} />
+        <OrdersPanel notices={notices} onOpenProducts={openProducts} onRetry={retryFeeds} />
       )}
       <StatusSheet
         broadcast={broadcast}

@@ -1,6 +1,6 @@
 import {
-  getChannelId,
   getStreamState,
+  listTargetKinds,
   SECOND_MS,
   type Broadcast,
   type BroadcastStatus,
@@ -15,7 +15,6 @@ import { useDebouncedValue } from '../useDebouncedValue';
 import { useDocument, useQuery } from '../useQuery';
 import { useServerNow } from '../useServerNow';
 
-const DESTINATION_KINDS = ['store', 'video_a', 'video_b', 'video_c'] as const;
 /** After a resume the status document is stale for a moment, which looks like a lost signal. */
 const SIGNAL_LOSS_DEBOUNCE_MS = 2 * SECOND_MS;
 
@@ -44,9 +43,11 @@ function getDestinationState(
   streamState: StreamState,
   status: BroadcastStatus | null,
 ): DestinationState {
-  if (relay?.status === 'paused') return 'paused';
+  if (relay?.status === 'paused') return relay.has_remote_broadcast ? 'paused' : 'failed';
   if (streamState !== 'live') return 'waiting';
-  return kind === 'store' ? 'live' : (status?.destinations[kind] ?? 'connecting');
+  if (kind === 'store') return 'live';
+  // Instagram has no destination until the seller pastes this broadcast's key.
+  return status?.destinations[kind] ?? (kind === 'video_c' ? 'waiting' : 'connecting');
 }
 
 /** The stream's state and each destination's. The caller re-renders every second. */
@@ -59,13 +60,12 @@ export function useBroadcastHealthSource(broadcast: Broadcast): BroadcastHealth 
   const relays = useChatRelays(broadcast.id);
 
   // A phone without a connection hears no heartbeats, which says nothing about the encoder.
-  const reportedState = getStreamState(broadcast, isOnline ? status : null, nowMs);
+  const observedAtMs = isOnline ? nowMs : (status?.last_ingest_at ?? nowMs);
+  const reportedState = getStreamState(broadcast, status, observedAtMs);
   const isSignalLossConfirmed = useDebouncedValue(reportedState === 'signal_lost', SIGNAL_LOSS_DEBOUNCE_MS);
   const streamState = reportedState === 'signal_lost' && !isSignalLossConfirmed ? 'live' : reportedState;
 
-  const destinations = DESTINATION_KINDS.filter((kind) =>
-    broadcast.target_channel_ids.includes(getChannelId(broadcast.store_id, kind)),
-  ).map((kind): Destination => {
+  const destinations = listTargetKinds(broadcast).map((kind): Destination => {
     const relay = relays.find(({ source }) => source === kind);
     return { kind, relay, state: getDestinationState({ kind, relay }, streamState, status) };
   });

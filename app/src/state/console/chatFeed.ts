@@ -1,11 +1,8 @@
 import type { ChatFilter, ChatMessage } from '@dangol/domain';
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import { CHAT_PAGE_SIZE, CHAT_WINDOW_SIZE } from '../../services/chatQueries';
 import type { LiveListState } from '../../services/database/liveList';
 import { EMPTY_FEED_SOURCE, toFeedSource, type FeedSource } from './feedSource';
-
-/** How many of the newest messages the listener keeps. It bounds the memory of a chat of any length. */
-export const CHAT_WINDOW_SIZE = 200;
-export const CHAT_PAGE_SIZE = 50;
 
 export type OlderPageStatus = 'available' | 'loading' | 'failed' | 'none';
 
@@ -77,7 +74,7 @@ function receiveWindow(state: ChatFeedState, list: LiveListState<ChatMessage>): 
   };
 }
 
-/** A plain reducer: an Immer draft of the window costs about 80 times as much per update. */
+/** A plain reducer: Immer would draft and deep-freeze the window on every update. */
 export function chatFeedReducer(state: ChatFeedState = INITIAL_STATE, action: UnknownAction): ChatFeedState {
   if (chatFeedOpened.match(action)) return { ...INITIAL_STATE, ...action.payload };
   if (chatFeedClosed.match(action)) return INITIAL_STATE;

@@ -1,10 +1,8 @@
 import type { ChatFilter, ChatMessage } from '@dangol/domain';
-import type { StoreQuery } from '../../services/database/storeQuery';
+import { buildChatQuery, CHAT_PAGE_SIZE } from '../../services/chatQueries';
 import type { AppThunk, RootState } from '../appStore';
 import { callSellerAction, openStoreDatabase } from '../serverAccess';
 import {
-  CHAT_PAGE_SIZE,
-  CHAT_WINDOW_SIZE,
   chatFeedClosed,
   chatFeedOpened,
   chatWindowReceived,
@@ -14,22 +12,6 @@ import {
 } from './chatFeed';
 import { removeStoredReplies } from './replyThunks';
 import { subscribeToFeed } from './subscribeToFeed';
-
-export function buildChatQuery(
-  broadcastId: string,
-  filter: ChatFilter,
-  limit: number = CHAT_WINDOW_SIZE,
-): StoreQuery<'chat_messages'> {
-  return {
-    collection: 'chat_messages',
-    filters: [
-      ['broadcast_id', '==', broadcastId],
-      ['filters', 'array-contains', filter],
-    ],
-    orderBy: [['order_key', 'desc']],
-    limit,
-  };
-}
 
 /** Keeps the chat feed current. Returns the function that stops it and frees its messages. */
 export function openChatFeed(storeId: string, broadcastId: string, filter: ChatFilter): AppThunk<() => void> {

@@ -1,4 +1,4 @@
-import { MAX_TRANSITION_BATCH_SIZE, type OrderState } from '@dangol/domain';
+import { MAX_TRANSITION_BATCH_SIZE, type SellerActionInput } from '@dangol/domain';
 import { getErrorCode, type AppErrorCode } from '../../lib/appError';
 import { delay } from '../../lib/delay';
 import { playHaptic } from '../../lib/haptics';
@@ -11,7 +11,9 @@ import { subscribeToFeed } from './subscribeToFeed';
 /** "Confirm" replaces "Mark paid" in the same position, so the second tap of a double tap must miss it. */
 const DOUBLE_TAP_GUARD_MS = 500;
 
-export interface TransitionFailure {
+export type OrderTransition = Omit<SellerActionInput<'transitionOrders'>, 'orderIds'>;
+
+interface TransitionFailure {
   orderId: string;
   code: AppErrorCode;
 }
@@ -38,10 +40,13 @@ export function openOrderFeed(storeId: string, broadcastId: string): AppThunk<()
   };
 }
 
-function transitionBatch(orderIds: string[], toState: OrderState): AppThunk<Promise<TransitionFailure[]>> {
+function transitionBatch(
+  orderIds: string[],
+  transition: OrderTransition,
+): AppThunk<Promise<TransitionFailure[]>> {
   return async (dispatch) => {
     const doubleTapGuard = delay(DOUBLE_TAP_GUARD_MS);
-    const failures = await dispatch(callSellerAction('transitionOrders', { orderIds, toState })).then(
+    const failures = await dispatch(callSellerAction('transitionOrders', { orderIds, ...transition })).then(
       (output): TransitionFailure[] => output.failures,
       (error: unknown) => orderIds.map((orderId) => ({ orderId, code: getErrorCode(error) })),
     );
@@ -49,23 +54,28 @@ function transitionBatch(orderIds: string[], toState: OrderState): AppThunk<Prom
     const acceptedIds = orderIds.filter((orderId) => !failedIds.includes(orderId));
     dispatch(transitionsChanged({ orderIds: failedIds, transition: undefined }));
     void doubleTapGuard.then(() =>
-      dispatch(transitionsChanged({ orderIds: acceptedIds, transition: { toState, isInFlight: false } })),
+      dispatch(
+        transitionsChanged({
+          orderIds: acceptedIds,
+          transition: { toState: transition.toState, isInFlight: false },
+        }),
+      ),
     );
     return failures;
   };
 }
 
-/** Shows `toState` at once, and rolls back the orders that the server refuses. Never rejects. */
+/** Shows the new state at once, and rolls back the orders that the server refuses. Never rejects. */
 export function transitionOrders(
   orderIds: readonly string[],
-  toState: OrderState,
+  transition: OrderTransition,
 ): AppThunk<Promise<TransitionFailure[]>> {
   return async (dispatch) => {
-    dispatch(transitionsChanged({ orderIds, transition: { toState, isInFlight: true } }));
+    dispatch(transitionsChanged({ orderIds, transition: { toState: transition.toState, isInFlight: true } }));
     const failures: TransitionFailure[] = [];
     for (let startIndex = 0; startIndex < orderIds.length; startIndex += MAX_TRANSITION_BATCH_SIZE) {
       const batchIds = orderIds.slice(startIndex, startIndex + MAX_TRANSITION_BATCH_SIZE);
-      failures.push(...(await dispatch(transitionBatch(batchIds, toState))));
+      failures.push(...(await dispatch(transitionBatch(batchIds, transition))));
     }
     return failures;
   };

@@ -41,7 +41,7 @@ function selectNextReply(state: RootState): QueuedReply | undefined {
 function sendReply(reply: QueuedReply): AppThunk<Promise<AppErrorCode | null>> {
   return async (dispatch, _getState, { sellerClient }) => {
     const { replyId, broadcastId, body, expiresAtMs } = reply;
-    if (sellerClient.getServerNowMs() > expiresAtMs) return 'reply_expired';
+    if (sellerClient.getServerNowMs() >= expiresAtMs) return 'reply_expired';
     const input = {
       replyId,
       broadcastId,

@@ -2,7 +2,6 @@ import type { Broadcast, ChatFilter } from '@dangol/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelectedMessage } from '../../../hooks/console/useReplies';
-import { ConsoleNotices } from '../status/ConsoleNotices';
 import { ChatFilterChips } from './ChatFilterChips';
 import { ChatList } from './ChatList';
 import { NewestOrderBar } from './NewestOrderBar';
@@ -12,6 +11,7 @@ import { SelectedMessageBar } from './SelectedMessageBar';
 interface ChatPanelProps {
   broadcast: Broadcast;
   filter: ChatFilter;
+  notices: ReactElement;
   isKeyboardVisible: boolean;
   onChangeFilter: (filter: ChatFilter) => void;
   onOpenProducts: () => void;
@@ -21,6 +21,7 @@ interface ChatPanelProps {
 export function ChatPanel({
   broadcast,
   filter,
+  notices,
   isKeyboardVisible,
   onChangeFilter,
   onOpenProducts,
@@ -32,7 +33,7 @@ export function ChatPanel({
       {/* Above the list, whose rows are anchored to its bottom and so stay still when a notice appears. */}
       <View style={isKeyboardVisible && styles.hidden}>
         <ChatFilterChips broadcast={broadcast} filter={filter} onChange={onChangeFilter} />
-        <ConsoleNotices broadcast={broadcast} />
+        {notices}
       </View>
       <ChatList key={filter} broadcast={broadcast} filter={filter} onRetry={onRetry} />
       {selectedMessage && <SelectedMessageBar message={selectedMessage} />}

@@ -46,12 +46,13 @@ export function NewestOrderBar(): ReactElement {
         <AppText
           variant="bodySmall"
           color="body"
+          style={styles.amount}
         >{`${orders.newest[order.state]} ${formatWon(order.total_krw)}`}</AppText>
       </View>
       {toState ? (
         <Touchable
           disabled={isDisabled}
-          onPress={() => transitionOrders([order.id], toState)}
+          onPress={() => transitionOrders([order.id], { toState })}
           style={styles.trailing}
         >
           <AppText variant="label" weight="semibold" color={isDisabled ? 'disabled' : 'success'}>
@@ -69,8 +70,9 @@ export function NewestOrderBar(): ReactElement {
 
 const styles = StyleSheet.create({
   actionable: { backgroundColor: colors.successSurfaceOnDark },
-  sentence: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  sentence: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs, overflow: 'hidden' },
   name: { flexShrink: 1 },
+  amount: { flexShrink: 0 },
   trailing: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',

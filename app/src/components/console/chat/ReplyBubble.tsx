@@ -24,7 +24,7 @@ export function ReplyBubble({
   const { reply, chat } = useStrings().console;
   const recipient = recipientName === null ? reply.everyone : recipientName || chat.unknownAuthor;
   return (
-    <View testID="chat-reply" style={styles.bubble}>
+    <View testID="chat-reply" style={[styles.bubble, failure && styles.failedBubble]}>
       <View style={styles.row}>
         <Icon name="return-down-forward" size={13} />
         <AppText variant="caption" color="secondary" numberOfLines={1} style={styles.fill}>
@@ -55,6 +55,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     backgroundColor: darkTheme.surfaceRaised,
   },
+  // The failure's 44-point buttons bring their own space.
+  failedBubble: { paddingBottom: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   fill: { flex: 1 },
 });

@@ -5,7 +5,7 @@ import { darkTheme } from '../../../constants';
 import { useSellerAction } from '../../../hooks/useSellerAction';
 import { useStaffMember } from '../../../hooks/useSession';
 import { useStrings } from '../../../hooks/useStrings';
-import { Button, ChannelIcon, Icon, type IconName } from '../../common';
+import { AppText, Button, ChannelIcon, Icon, type IconName } from '../../common';
 import { ReplyBubble } from './ReplyBubble';
 
 const DELIVERY_ICONS: Record<ReplyDelivery['status'], { name: IconName; color: string }> = {
@@ -44,23 +44,38 @@ export const ReplyRow = memo(function ReplyRow({ message }: { message: ChatMessa
     delivery.status === 'failed' ? [reply.failures[delivery.reason](name)] : [],
   );
 
+  const isSending = destinations.some(({ delivery }) => delivery.status === 'sending');
+  const settledStatus = failureMessages.length > 0 ? 'failed' : 'sent';
+  const overallStatus = isSending ? 'sending' : settledStatus;
+
   return (
     <ReplyBubble
       senderName={isOwnReply ? reply.you : message.author_name}
       recipientName={message.reply_to?.author_name ?? null}
       body={message.body}
-      status={destinations.map(({ source, name, delivery }) => (
-        <View
-          key={source}
-          role="img"
-          aria-label={`${name}: ${reply.states[delivery.status]}`}
-          accessible
-          style={styles.delivery}
-        >
-          <ChannelIcon kind={source} size={12} />
-          <Icon {...DELIVERY_ICONS[delivery.status]} size={12} />
-        </View>
-      ))}
+      status={
+        <>
+          <AppText
+            variant="caption"
+            weight="medium"
+            color={overallStatus === 'failed' ? 'danger' : 'secondary'}
+          >
+            {reply.states[overallStatus]}
+          </AppText>
+          {destinations.map(({ source, name, delivery }) => (
+            <View
+              key={source}
+              role="img"
+              aria-label={`${name}: ${reply.states[delivery.status]}`}
+              accessible
+              style={styles.delivery}
+            >
+              <ChannelIcon kind={source} size={12} />
+              <Icon {...DELIVERY_ICONS[delivery.status]} size={12} />
+            </View>
+          ))}
+        </>
+      }
       failure={
         failureMessages.length > 0
           ? { message: failureMessages.join(' '), actions: <RetryButton messageId={message.id} /> }

@@ -20,7 +20,8 @@ export function CancelOrderDialog({
 
   function cancelOrder(): void {
     onClose();
-    transitionOrders([orderId], 'cancelled');
+    // Refused if the order is paid before the request arrives, because the seller saw no refund warning.
+    transitionOrders([orderId], { toState: 'cancelled', expectedState: order?.state });
   }
 
   return (

@@ -82,7 +82,7 @@ export const OrderCard = memo(function OrderCard({
             variant="accent"
             size="small"
             isDisabled={isDisabled}
-            onPress={() => transitionOrders([orderId], toState)}
+            onPress={() => transitionOrders([orderId], { toState })}
             style={styles.forwardButton}
           />
         </View>

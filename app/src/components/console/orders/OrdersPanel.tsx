@@ -1,4 +1,3 @@
-import type { Broadcast } from '@dangol/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../constants';
@@ -11,7 +10,6 @@ import {
 import { useIsOffline } from '../../../hooks/useConnection';
 import { useStrings } from '../../../hooks/useStrings';
 import { Button, ChipRow } from '../../common';
-import { ConsoleNotices } from '../status/ConsoleNotices';
 import { OrderList, type OrderFilter } from './OrderList';
 
 function OrderFilterChips({
@@ -50,19 +48,19 @@ function ConfirmAllButton(): ReactElement {
     <Button
       label={orders.confirmAll(paidOrderIds.length)}
       isDisabled={isOffline || paidOrderIds.length === 0}
-      onPress={() => transitionOrders(paidOrderIds, 'confirmed')}
+      onPress={() => transitionOrders(paidOrderIds, { toState: 'confirmed' })}
       style={styles.confirmAll}
     />
   );
 }
 
 interface OrdersPanelProps {
-  broadcast: Broadcast;
+  notices: ReactElement;
   onOpenProducts: () => void;
   onRetry: () => void;
 }
 
-export function OrdersPanel({ broadcast, onOpenProducts, onRetry }: OrdersPanelProps): ReactElement {
+export function OrdersPanel({ notices, onOpenProducts, onRetry }: OrdersPanelProps): ReactElement {
   const { products } = useStrings().console;
   const [filter, setFilter] = useState<OrderFilter>('all');
   return (
@@ -70,7 +68,7 @@ export function OrdersPanel({ broadcast, onOpenProducts, onRetry }: OrdersPanelP
       <OrderFilterChips filter={filter} onChange={setFilter} />
       <OrderList key={filter} filter={filter} onRetry={onRetry} />
       {/* Below the list, whose rows are anchored to its top and so stay still when a notice appears. */}
-      <ConsoleNotices broadcast={broadcast} />
+      {notices}
       <View style={styles.footer}>
         <Button label={products.title} icon="bag-handle-outline" variant="tint" onPress={onOpenProducts} />
         <ConfirmAllButton />

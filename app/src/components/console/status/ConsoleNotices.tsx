@@ -1,28 +1,34 @@
-import { formatInteger, getIdleEndMs, isChannelFault, type Broadcast } from '@dangol/domain';
+import { formatInteger, getIdleEndMs, isChannelFault, type ChatRelay } from '@dangol/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../../constants';
+import { MIN_TOUCH_SIZE, spacing } from '../../../constants';
 import { useBroadcastHealth } from '../../../hooks/console/useBroadcastHealth';
 import { useIsOwner, useStore } from '../../../hooks/useSession';
 import { useStrings } from '../../../hooks/useStrings';
 import { formatTimer } from '../../../lib/dateFormat';
-import { Banner } from '../../common';
+import { Banner, IconButton, ThemeProvider } from '../../common';
 import { PausedSourceBanner } from './PausedSourceBanner';
 
 const NEAR_CAP_RATIO = 0.9;
 
-function useStreamNotice(broadcastId: string): ReactElement | null {
+interface Notice {
+  /** Changes with the problem, so that dismissing one does not dismiss the next. */
+  id: string;
+  banner: ReactElement;
+}
+
+/** Cannot be dismissed, because nothing is being broadcast while it shows. */
+function useStreamBanner(broadcastId: string): ReactElement | null {
   const navigation = useNavigation();
   const { notices } = useStrings().console;
   const { streamState, status, nowMs } = useBroadcastHealth();
 
   if (streamState === 'waiting') {
-    // Replaced and not pushed, because the encoder setup turns into a console of its own.
+    // Replaced and not pushed, because the encoder setup of a scheduled broadcast turns into a console.
     const onPress = (): void => navigation.dispatch(StackActions.replace('EncoderSetup', { broadcastId }));
     return (
       <Banner
-        key="stream"
         icon="radio-outline"
         message={notices.waiting}
         action={{ label: notices.encoderSetup, onPress }}
@@ -30,76 +36,113 @@ function useStreamNotice(broadcastId: string): ReactElement | null {
     );
   }
   if (streamState === 'failed') {
-    const onPress = (): void => navigation.dispatch(StackActions.replace('BroadcastForm', { broadcastId }));
-    return (
-      <Banner
-        key="stream"
-        tone="danger"
-        message={notices.failed}
-        action={{ label: notices.reschedule, onPress }}
-      />
-    );
+    const onPress = (): void => navigation.navigate('BroadcastForm', { broadcastId });
+    return <Banner tone="danger" message={notices.failed} action={{ label: notices.reschedule, onPress }} />;
   }
   if (streamState !== 'signal_lost' || !status) return null;
-  const countdown = formatTimer(getIdleEndMs(status) - nowMs);
   return (
-    <Banner key="stream" tone="warning" icon="videocam-off-outline" message={notices.signalLost(countdown)} />
+    <Banner
+      tone="warning"
+      icon="videocam-off-outline"
+      message={notices.signalLost(formatTimer(getIdleEndMs(status) - nowMs))}
+      action={{
+        label: notices.encoderSetup,
+        onPress: () => navigation.navigate('EncoderSetup', { broadcastId }),
+      }}
+    />
   );
 }
 
-function useViewerCapNotice(): ReactElement | null {
+function useViewerCapNotices(): Notice[] {
   const navigation = useNavigation();
   const { notices } = useStrings().console;
   const viewerCount = useBroadcastHealth().status?.viewer_count ?? 0;
   const viewerCap = useStore().viewer_cap;
   const isOwner = useIsOwner();
-  if (viewerCount < viewerCap * NEAR_CAP_RATIO) return null;
+  if (viewerCount < viewerCap * NEAR_CAP_RATIO) return [];
 
   const capText = formatInteger(viewerCap);
   const isFull = viewerCount >= viewerCap;
-  return (
+  const banner = (
     <Banner
-      key="viewerCap"
       tone={isFull ? 'danger' : 'warning'}
       icon="people-outline"
       message={isFull ? notices.capReached(capText) : notices.capNear(formatInteger(viewerCount), capText)}
       action={isOwner ? { label: notices.seePlans, onPress: () => navigation.navigate('Plans') } : undefined}
+      style={styles.dismissible}
     />
   );
+  return [{ id: `${isFull ? 'capReached' : 'capNear'}:${viewerCap}`, banner }];
 }
 
-/** The most urgent problem only, so that the lists keep their room. The status sheet lists every channel's. */
-export function ConsoleNotices({ broadcast }: { broadcast: Broadcast }): ReactElement | null {
-  const strings = useStrings();
+function getPauseNotice(relay: ChatRelay): Notice {
+  return {
+    id: `${relay.source}:${relay.pause_reason}:${relay.paused_at}`,
+    banner: <PausedSourceBanner relay={relay} style={styles.dismissible} />,
+  };
+}
+
+/** Most urgent first. */
+function useDismissibleNotices(): Notice[] {
+  const {
+    common,
+    console: { notices },
+  } = useStrings();
   const { destinations } = useBroadcastHealth();
-  const streamNotice = useStreamNotice(broadcast.id);
-  const viewerCapNotice = useViewerCapNotice();
+  const viewerCapNotices = useViewerCapNotices();
+  const pausedRelays = destinations.flatMap(({ relay }) => (relay?.status === 'paused' ? [relay] : []));
+  const videoNotices = destinations
+    .filter(({ state, relay }) => state === 'failed' && relay?.status !== 'paused')
+    .map(({ kind }) => ({
+      id: `${kind}:failed`,
+      banner: (
+        <Banner
+          tone="warning"
+          message={notices.destinationFailed(common.channelNames[kind])}
+          style={styles.dismissible}
+        />
+      ),
+    }));
+  return [
+    ...pausedRelays.filter((relay) => isChannelFault(relay.pause_reason)).map(getPauseNotice),
+    ...viewerCapNotices,
+    ...videoNotices,
+    ...pausedRelays.filter((relay) => !isChannelFault(relay.pause_reason)).map(getPauseNotice),
+  ];
+}
 
-  const pausedRelays = destinations.flatMap(({ state, relay }) =>
-    state === 'paused' && relay ? [relay] : [],
-  );
-  const faultedRelay = pausedRelays.find((relay) => isChannelFault(relay.pause_reason));
-  const pausedRelay = faultedRelay ?? pausedRelays[0];
-  const pausedNotice = pausedRelay?.pause_reason && (
-    <PausedSourceBanner
-      key={pausedRelay.source}
-      source={pausedRelay.source}
-      reason={pausedRelay.pause_reason}
-    />
-  );
-  const failedKind = destinations.find(({ state }) => state === 'failed')?.kind;
-  const failedNotice = failedKind && (
-    <Banner
-      tone="warning"
-      message={strings.console.notices.destinationFailed(strings.common.channelNames[failedKind])}
-    />
-  );
+interface ConsoleNoticesProps {
+  broadcastId: string;
+  dismissedIds: readonly string[];
+  onDismiss: (noticeId: string) => void;
+}
 
-  const notice =
-    streamNotice ?? (faultedRelay && pausedNotice) ?? viewerCapNotice ?? failedNotice ?? pausedNotice;
-  return notice ? <View style={styles.container}>{notice}</View> : null;
+/** One problem at a time, so that the lists keep their room. The status sheet keeps every channel's. */
+export function ConsoleNotices({
+  broadcastId,
+  dismissedIds,
+  onDismiss,
+}: ConsoleNoticesProps): ReactElement | null {
+  const { notices } = useStrings().console;
+  const streamBanner = useStreamBanner(broadcastId);
+  const notice = useDismissibleNotices().find(({ id }) => !dismissedIds.includes(id));
+
+  if (streamBanner) return <View style={styles.container}>{streamBanner}</View>;
+  if (!notice) return null;
+  return (
+    <View key={notice.id} style={styles.container}>
+      <ThemeProvider name="light">
+        {notice.banner}
+        <View style={styles.dismissButton}>
+          <IconButton icon="close" label={notices.dismiss} onPress={() => onDismiss(notice.id)} />
+        </View>
+      </ThemeProvider>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+  container: { justifyContent: 'center', marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
+  dismissible: { paddingRight: MIN_TOUCH_SIZE },
+  dismissButton: { position: 'absolute', right: 0 },
 });

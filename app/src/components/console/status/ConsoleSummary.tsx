@@ -93,6 +93,6 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flexShrink: 1 },
   metrics: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
-  inlineMetric: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+  inlineMetric: { flexDirection: 'row-reverse', alignItems: 'baseline', gap: spacing.xs },
   line: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
 });

@@ -1,4 +1,5 @@
 import { formatInteger, type Broadcast, type ChatMute } from '@dangol/domain';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, type Tone } from '../../../constants';
@@ -31,7 +32,7 @@ function DestinationRow({ destination: { kind, state, relay } }: { destination: 
   function getSubtitle(): string | undefined {
     if (kind === 'store')
       return status.storeViewers(formatInteger(storeViewerCount), formatInteger(viewerCap));
-    if (kind === 'video_c') return status.videoOnly;
+    if (kind === 'video_c') return state === 'waiting' ? status.needsStreamKey : status.videoOnly;
     const viewerCount = relay?.viewer_count ?? null;
     return viewerCount === null ? undefined : status.platformViewers(formatInteger(viewerCount));
   }
@@ -44,9 +45,7 @@ function DestinationRow({ destination: { kind, state, relay } }: { destination: 
         subtitle={getSubtitle()}
         trailing={<Pill label={status.states[state]} tone={STATE_TONES[state]} />}
       />
-      {state === 'paused' && relay?.pause_reason && (
-        <PausedSourceBanner source={relay.source} reason={relay.pause_reason} />
-      )}
+      {relay?.status === 'paused' && <PausedSourceBanner relay={relay} />}
     </View>
   );
 }
@@ -138,8 +137,25 @@ interface StatusSheetProps {
 }
 
 export function StatusSheet({ broadcast, isVisible, onClose }: StatusSheetProps): ReactElement {
+  const navigation = useNavigation();
+  const { status, notices } = useStrings().console;
+
+  function openEncoderSetup(): void {
+    onClose();
+    navigation.navigate('EncoderSetup', { broadcastId: broadcast.id });
+  }
+
   return (
-    <Sheet isVisible={isVisible} onClose={onClose} title={useStrings().console.status.title}>
+    <Sheet
+      isVisible={isVisible}
+      onClose={onClose}
+      title={status.title}
+      headerAccessory={
+        broadcast.state === 'live' && (
+          <Button label={notices.encoderSetup} variant="link" size="small" onPress={openEncoderSetup} />
+        )
+      }
+    >
       <StatusDetails broadcast={broadcast} />
     </Sheet>
   );
