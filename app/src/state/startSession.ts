@@ -1,11 +1,6 @@
-import { monitorConnectivity } from '../services/connectivity';
-import { omitSecretFields, waitForCachedListWrites } from '../services/database/listCache';
-import {
-  clearSessionValues,
-  readLanguageOverride,
-  readSessionValue,
-  writeSessionValue,
-} from '../services/deviceStorage';
+import { monitorConnectivity, type ConnectionStatus } from '../services/connectivity';
+import { clearCaches, omitSecretFields } from '../services/database/listCache';
+import { readLanguageOverride, readSessionValue, writeSessionValue } from '../services/deviceStorage';
 import {
   subscribeToStoreAccess,
   subscribeToUser,
@@ -32,13 +27,13 @@ function restoreFromDevice(): AppThunk<Promise<void>> {
     const { user, member, store } = cachedSession ?? {};
     const isOtherUserSignedIn = auth.currentUser !== null && auth.currentUser.uid !== user?.id;
     if (user && member && store && !isOtherUserSignedIn) dispatch(sessionRestored({ user, member, store }));
-    else await clearSessionValues();
+    else await clearCaches();
   };
 }
 
 /** Keeps the session and connection slices current. Returns the function that stops every listener. */
 export function startSession(): AppThunk<() => void> {
-  return (dispatch, getState, { auth, firestore, clearFileCaches }) => {
+  return (dispatch, getState, { auth, firestore, sellerClient, clearFileCaches }) => {
     let isStopped = false;
     let unsubscribeFromUser: (() => void) | undefined;
     let userSubscriptions: (() => void)[] = [];
@@ -46,7 +41,7 @@ export function startSession(): AppThunk<() => void> {
 
     function clearStoreData(): void {
       dispatch(storeDataCleared());
-      lastCacheClear = waitForCachedListWrites().then(clearSessionValues);
+      lastCacheClear = clearCaches();
       clearFileCaches().catch(() => undefined);
     }
 
@@ -64,6 +59,16 @@ export function startSession(): AppThunk<() => void> {
       );
     }
 
+    function syncServerClock(): void {
+      // Every response corrects the clock offset, so after a failure the next action does it.
+      sellerClient.call('getServerTime', null, {}).catch(() => undefined);
+    }
+
+    function handleProbeStatus(status: ConnectionStatus): void {
+      dispatch(probeStatusChanged(status));
+      if (status === 'online' && !isStopped && auth.currentUser) syncServerClock();
+    }
+
     function followUser(userId: string | undefined): void {
       userSubscriptions.forEach((unsubscribe) => unsubscribe());
       userSubscriptions = userId
@@ -71,7 +76,7 @@ export function startSession(): AppThunk<() => void> {
             subscribeToStoreAccess(firestore, userId, handleStoreAccess, (isDropped) =>
               dispatch(listenerDropChanged(isDropped)),
             ),
-            monitorConnectivity(firestore, userId, (status) => dispatch(probeStatusChanged(status))),
+            monitorConnectivity(firestore, userId, handleProbeStatus),
           ]
         : [];
     }
@@ -79,6 +84,7 @@ export function startSession(): AppThunk<() => void> {
     function handleUser(user: SessionUser | null): void {
       const previousUserId = getState().session.user?.id;
       dispatch(userChanged(user));
+      if (user) syncServerClock();
       if (user?.id === previousUserId) return;
       if (previousUserId) clearStoreData();
       followUser(user?.id);

@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     borderWidth: 1,
   },
-  small: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 14 },
+  small: { minHeight: MIN_TOUCH_SIZE, minWidth: 72, paddingHorizontal: 14 },
   large: { minHeight: 50, paddingHorizontal: spacing.lg },
   link: { minWidth: MIN_TOUCH_SIZE, paddingHorizontal: spacing.xs },
   label: { flexShrink: 1 },

@@ -40,7 +40,7 @@ export function ListRow({
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} size={40} />)}
       <View style={styles.texts}>
-        <AppText variant="subtitle" color={isDestructive ? 'danger' : 'text'} numberOfLines={2}>
+        <AppText variant="subtitle" color={isDestructive ? 'danger' : 'text'} numberOfLines={3}>
           {title}
         </AppText>
         {subtitle ? (

@@ -9,7 +9,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
 import { ThemeProvider, useTheme, type ThemeName } from './ThemeProvider';
-import { ToastHost } from './Toast';
+import { ModalToastHost } from './Toast';
 import { useSwipeToDismiss } from './useSwipeToDismiss';
 
 const SLIDE_IN_DISTANCE = 120;
@@ -47,7 +47,7 @@ export function Sheet({ isVisible, theme = 'light', ...panelProps }: SheetProps)
           <SheetPanel {...panelProps} />
         </ThemeProvider>
       </KeyboardAvoidingArea>
-      {isVisible && <ToastHost />}
+      {isVisible && <ModalToastHost />}
     </Modal>
   );
 }

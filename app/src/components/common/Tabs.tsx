@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, darkTheme, MIN_TOUCH_SIZE, spacing } from '../../constants';
 import { AppText } from './AppText';
 import { CountBadge } from './CountBadge';
 import { useTheme } from './ThemeProvider';
 import { Touchable } from './Touchable';
+
+/** A selected tab further right than this scrolls towards the middle of the bar. */
+const SELECTED_TAB_MAX_OFFSET = 160;
 
 interface TabOption<Value extends string> {
   value: Value;
@@ -26,9 +29,18 @@ export function Tabs<Value extends string>({ options, value, onChange }: TabsPro
   const theme = useTheme();
   const isDark = theme === darkTheme;
   const selectedColor = isDark ? 'text' : 'accent';
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [tabOffsets, setTabOffsets] = useState<Partial<Record<Value, number>>>({});
+  const selectedOffset = tabOffsets[value] ?? 0;
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SELECTED_TAB_MAX_OFFSET) });
+  }, [selectedOffset]);
+
   return (
     <View style={[styles.bar, { borderColor: theme.border }, !isDark && { backgroundColor: theme.surface }]}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}
@@ -41,6 +53,9 @@ export function Tabs<Value extends string>({ options, value, onChange }: TabsPro
             <Touchable
               key={option.value}
               role="tab"
+              onLayout={({ nativeEvent: { layout } }) =>
+                setTabOffsets((offsets) => ({ ...offsets, [option.value]: layout.x }))
+              }
               aria-selected={isSelected}
               onPress={() => onChange(option.value)}
               style={[

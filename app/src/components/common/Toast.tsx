@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -9,11 +9,22 @@ import { Icon, type IconName } from './Icon';
 
 type ToastKind = 'success' | 'error' | 'info';
 
+const VISIBLE_DURATIONS_MS: Record<ToastKind, number> = { success: 2500, info: 2500, error: 5000 };
+
 /** Clears the header, whose buttons stay usable while a toast shows. */
 const TOP_OFFSET = 68;
 
+let latestToast: { message: string; kind: ToastKind; hidesAtMs: number } | null = null;
+
+function presentLatestToast(): void {
+  if (!latestToast) return;
+  const visibilityTime = latestToast.hidesAtMs - Date.now();
+  if (visibilityTime > 0) Toast.show({ type: latestToast.kind, text1: latestToast.message, visibilityTime });
+}
+
 export function showToast(message: string, kind: ToastKind = 'success'): void {
-  Toast.show({ type: kind, text1: message, visibilityTime: kind === 'error' ? 5000 : 2500 });
+  latestToast = { message, kind, hidesAtMs: Date.now() + VISIBLE_DURATIONS_MS[kind] };
+  presentLatestToast();
   AccessibilityInfo.announceForAccessibility(message);
   if (kind !== 'info') playHaptic(kind);
 }
@@ -37,6 +48,12 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + TOP_OFFSET} />;
+}
+
+/** A modal covers the root host, so it needs its own. A toast that outlives the modal moves to the host below. */
+export function ModalToastHost(): ReactElement {
+  useEffect(() => presentLatestToast, []);
+  return <ToastHost />;
 }
 
 const styles = StyleSheet.create({

@@ -4,10 +4,8 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants';
 import { useStrings } from '../../hooks/useStrings';
-import { AppText, Card, Pill } from '../common';
+import { AppText, Card } from '../common';
 import { CustomerAvatar } from './CustomerAvatar';
-
-const REGULAR_ORDER_COUNT = 3;
 
 export const CustomerRow = memo(function CustomerRow({ member }: { member: Member }): ReactElement {
   const navigation = useNavigation();
@@ -16,12 +14,10 @@ export const CustomerRow = memo(function CustomerRow({ member }: { member: Membe
     <Card onPress={() => navigation.navigate('CustomerDetail', { memberId: member.id })} style={styles.row}>
       <CustomerAvatar name={member.name} />
       <View style={styles.texts}>
-        <View style={styles.nameRow}>
-          <AppText variant="subtitle" numberOfLines={1} style={styles.name}>
-            {member.name}
-          </AppText>
-          {member.paid_order_count >= REGULAR_ORDER_COUNT && <Pill label={customers.regular} tone="accent" />}
-        </View>
+        <AppText variant="subtitle" numberOfLines={1}>
+          {member.name}
+        </AppText>
+
         <AppText
           variant="caption"
           color="secondary"
@@ -43,6 +39,4 @@ export const CustomerRow = memo(function CustomerRow({ member }: { member: Membe
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1, gap: 2 },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  name: { flexShrink: 1 },
 });

@@ -30,7 +30,9 @@ function ItemSummary({ order }: { order: Order }): ReactElement {
           {otherItems.length > 0 ? orders.moreItems(name, otherItems.length) : name}
         </AppText>
         <AppText variant="caption" color="secondary" numberOfLines={1}>
-          {`${firstItem?.option_label ?? ''} × ${firstItem?.qty}`.trim()}
+          {firstItem?.option_label
+            ? `${firstItem.option_label} × ${firstItem.qty}`
+            : orders.quantity(firstItem?.qty ?? 0)}
         </AppText>
       </View>
       <AppText variant="subtitle" weight="bold" color="primary">

@@ -20,7 +20,7 @@ interface OrderFiltersProps {
   onChange: (scope: OrderScope) => void;
 }
 
-export function OrderFilters({ scope, counts, onChange }: OrderFiltersProps): ReactElement {
+export function OrderFilters({ scope, counts, onChange }: OrderFiltersProps): ReactElement | null {
   const { orders } = useStrings();
   const { formatDate } = useDateFormat();
   const recentBroadcasts = useQuery({
@@ -52,6 +52,10 @@ export function OrderFilters({ scope, counts, onChange }: OrderFiltersProps): Re
     );
   }
 
+  const overdueChip = renderChip('overdue', orders.overdue);
+  const refundChip = renderChip('refund_due', orders.refundDue);
+  if (broadcastOptions.length === 0 && !overdueChip && !refundChip) return null;
+
   return (
     <View style={styles.row}>
       <Select
@@ -62,8 +66,8 @@ export function OrderFilters({ scope, counts, onChange }: OrderFiltersProps): Re
         onChange={(value) => onChange({ ...scope, broadcastId: value === ALL_BROADCASTS ? null : value })}
         style={styles.select}
       />
-      {renderChip('overdue', orders.overdue)}
-      {renderChip('refund_due', orders.refundDue)}
+      {overdueChip}
+      {refundChip}
     </View>
   );
 }

@@ -9,7 +9,6 @@ export const customers = {
   sorts: { newest: 'Newest', spent: 'Top spenders', points: 'Most points', name: 'Name' },
   paidOrderCount: (count: number): string => `${formatInteger(count)} ${count === 1 ? 'order' : 'orders'}`,
   points: (points: number): string => `${formatInteger(points)} P`,
-  regular: 'Regular',
   exportCsv: 'Export CSV',
   exporting: 'Preparing the CSV',
   fileName: 'customers',

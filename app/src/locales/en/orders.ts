@@ -19,6 +19,7 @@ export const orders = {
   erasedCustomer: 'Erased customer',
   orderTitle: (orderNumber: number): string => `Order #${orderNumber}`,
   moreItems: (name: string, count: number): string => `${name} +${count} more`,
+  quantity: (count: number): string => `Qty ${count}`,
   depositor: (name: string): string => `from ${name}`,
   actions: { paid: 'Mark paid', confirmed: 'Confirm', shipped: 'Ship', cancelled: 'Cancel order' },
   markRefunded: 'Mark refunded',

@@ -8,7 +8,6 @@ export const customers: typeof english = {
   sorts: { newest: '최근 가입순', spent: '구매액순', points: '포인트순', name: '이름순' },
   paidOrderCount: (count) => `구매 ${formatInteger(count)}회`,
   points: (points) => `${formatInteger(points)} P`,
-  regular: '단골',
   exportCsv: 'CSV 내보내기',
   exporting: 'CSV 파일을 만드는 중',
   fileName: '고객',

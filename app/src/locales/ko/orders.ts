@@ -18,6 +18,7 @@ export const orders: typeof english = {
   erasedCustomer: '삭제된 고객',
   orderTitle: (orderNumber) => `주문 #${orderNumber}`,
   moreItems: (name, count) => `${name} 외 ${count}건`,
+  quantity: (count) => `${count}개`,
   depositor: (name) => `입금자 ${name}`,
   actions: { paid: '입금 확인', confirmed: '주문 확정', shipped: '발송 처리', cancelled: '주문 취소' },
   markRefunded: '환불 완료 처리',

@@ -1,4 +1,9 @@
-import { readSessionValue, removeSessionValues, writeSessionValue } from '../deviceStorage';
+import {
+  clearSessionValues,
+  readSessionValue,
+  removeSessionValues,
+  writeSessionValue,
+} from '../deviceStorage';
 
 /** At three UTF-8 bytes a character, a chunk stays under 1 MB. Android cannot read values near 2 MB. */
 const MAX_CHUNK_LENGTH = 300_000;
@@ -21,6 +26,7 @@ export interface CachedList<Document> {
 }
 
 let lastUpdate: Promise<void> = Promise.resolve();
+let clearCount = 0;
 
 /** Returns `document` without the secret and encrypted fields, which never enter device storage. */
 export function omitSecretFields(document: object): object {
@@ -84,14 +90,22 @@ async function replaceList(cacheKey: string, { documents, cachedAtMs }: CachedLi
   ]);
 }
 
-/** Stores a list, evicting the least recently written lists when the cache is full. */
-export function writeCachedList(cacheKey: string, list: CachedList<object>): Promise<void> {
-  lastUpdate = lastUpdate.then(() => replaceList(cacheKey, list));
-  return lastUpdate;
+/**
+ * Returns a function that stores a list, evicting the least recently written ones when the cache is full.
+ * It does nothing after the next `clearCaches`, because a screen outlives its session until React unmounts it.
+ */
+export function createListWriter(cacheKey: string): (list: CachedList<object>) => Promise<void> {
+  const clearCountAtCreation = clearCount;
+  return (list) => {
+    if (clearCount === clearCountAtCreation) lastUpdate = lastUpdate.then(() => replaceList(cacheKey, list));
+    return lastUpdate;
+  };
 }
 
-/** Resolves once every list write requested so far has reached storage. */
-export function waitForCachedListWrites(): Promise<void> {
+/** Deletes every session value, after the list writes that are under way. */
+export function clearCaches(): Promise<void> {
+  clearCount += 1;
+  lastUpdate = lastUpdate.then(clearSessionValues);
   return lastUpdate;
 }
 

@@ -1,5 +1,5 @@
 import type { AppErrorCode } from '../../lib/appError';
-import { readCachedList, writeCachedList } from './listCache';
+import { createListWriter, readCachedList } from './listCache';
 import type { ListObserver, ListSource, ListUpdate } from './listSources';
 
 const CACHE_WRITE_INTERVAL_MS = 2000;
@@ -41,6 +41,7 @@ export function createLiveList<Document extends object>(
   cacheKey: string | null,
   openSource: (observer: ListObserver<Document>) => ListSource,
 ): LiveList<Document> {
+  const writeList = cacheKey === null ? null : createListWriter(cacheKey);
   let state: LiveListState<Document> = INITIAL_STATE;
   let source: ListSource | null = null;
   let notify: (() => void) | null = null;
@@ -54,10 +55,9 @@ export function createLiveList<Document extends object>(
 
   function writeCache(): void {
     const { documents, cachedAtMs, origin } = state;
-    if (cacheKey === null || origin !== 'server' || cachedAtMs === null || documents === mirroredDocuments)
-      return;
+    if (!writeList || origin !== 'server' || cachedAtMs === null || documents === mirroredDocuments) return;
     mirroredDocuments = documents;
-    void writeCachedList(cacheKey, { documents, cachedAtMs });
+    void writeList({ documents, cachedAtMs });
     cacheTimer = setTimeout(() => {
       cacheTimer = undefined;
       writeCache();
@@ -86,7 +86,7 @@ export function createLiveList<Document extends object>(
       reopenSource();
       void restoreCache();
       return () => {
-        // A pending write is dropped: the list may be closing because a sign-out has just cleared the cache.
+        writeCache();
         clearTimeout(cacheTimer);
         cacheTimer = undefined;
         source?.close();
