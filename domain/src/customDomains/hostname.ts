@@ -31,6 +31,6 @@ export function getVerificationRecord(domain: CustomDomain): DnsRecord {
   return {
     type: 'TXT',
     name: VERIFICATION_RECORD_PREFIX + domain.hostname,
-    value: `dangol-verification=${domain.verification_token}`,
+    value: `dangol=${domain.verification_token}`,
   };
 }

@@ -27,7 +27,7 @@ export async function setCustomDomain(
   const customDomain: CustomDomain = {
     hostname,
     // Derived and not random, so that the seller's TXT record stays valid if they remove and add the domain.
-    verification_token: computeKeyedHash(context, 'custom_domain', storeId, hostname).slice(0, 32),
+    verification_token: computeKeyedHash(context, 'custom_domain', storeId, hostname).slice(0, 20),
     verified: false,
   };
   await context.firestore.runTransaction(async (transaction) => {

@@ -4,7 +4,8 @@ const DEFAULT_BRAND_COLOR = '#1E2B6B';
 const WHITE = '#ffffff';
 const BLACK = '#000000';
 const PAGE_BACKGROUND = '#f7f8fc';
-export const MIN_TEXT_CONTRAST = 4.5;
+const MIN_TEXT_CONTRAST = 4.5;
+const MIN_TINT_SOURCE_CONTRAST = 2.5;
 
 interface BrandPalette {
   brand: string;
@@ -40,17 +41,18 @@ export function getContrastRatio(firstColor: string, secondColor: string): numbe
   return Math.max(...luminances) / Math.min(...luminances);
 }
 
+function darkenColor(color: string, backgrounds: string[], minContrast: number): string {
+  const isDarkEnough = backgrounds.every((background) => getContrastRatio(color, background) >= minContrast);
+  return isDarkEnough ? color : darkenColor(mixColor(color, 0, 0.05), backgrounds, minContrast);
+}
+
 /** Derives colours that keep text readable, whichever colour the seller chose. */
 export function getBrandPalette(brandColor = DEFAULT_BRAND_COLOR): BrandPalette {
   // The value is written into a style element.
   const brand = isHexColor(brandColor) ? brandColor : DEFAULT_BRAND_COLOR;
-  const brandTint = mixColor(brand, 255, 0.9);
-  const isReadable = (color: string): boolean =>
-    [brandTint, PAGE_BACKGROUND].every(
-      (background) => getContrastRatio(color, background) >= MIN_TEXT_CONTRAST,
-    );
-  let brandText = brand;
-  while (!isReadable(brandText)) brandText = mixColor(brandText, 0, 0.05);
+  // The tint of a very pale colour would be white, so that colour is darkened first.
+  const brandTint = mixColor(darkenColor(brand, [WHITE], MIN_TINT_SOURCE_CONTRAST), 255, 0.9);
+  const brandText = darkenColor(brand, [brandTint, PAGE_BACKGROUND], MIN_TEXT_CONTRAST);
   const onBrand = getContrastRatio(brand, WHITE) >= MIN_TEXT_CONTRAST ? WHITE : BLACK;
   return { brand, onBrand, brandText, brandTint };
 }

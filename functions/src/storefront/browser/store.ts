@@ -1,9 +1,9 @@
-import { postJson } from './api';
 import { setUpCheckout } from './checkout';
 import { setUpCountdown } from './countdown';
 import { setUpJoin } from './join';
 import { setUpLivePage } from './live/setUpLivePage';
 import { setUpPreferences, setUpSignOut, watchOrderState } from './member';
+import { setUpRecordedVideo } from './recordedVideo';
 import { setUpSharing } from './share';
 import { reloadSheet, setUpSheet } from './sheet';
 
@@ -15,12 +15,6 @@ function setUpEach<Type extends HTMLElement>(
   for (const element of root.querySelectorAll<Type>(selector)) setUp(element);
 }
 
-function countFirstPlay(video: HTMLElement): void {
-  // A count that gets lost is not worth an error message.
-  const countPlay = (): unknown => postJson(`/clips/${video.dataset.clip}/plays`, {}).catch(() => null);
-  video.addEventListener('play', countPlay, { once: true });
-}
-
 setUpSharing();
 setUpSheet((content) => {
   setUpEach(content, '[data-join]', (element) => setUpJoin(element, reloadSheet));
@@ -29,7 +23,7 @@ setUpSheet((content) => {
 setUpEach(document, '[data-join]', (element) => setUpJoin(element, () => location.reload()));
 setUpEach(document, '[data-live]', setUpLivePage);
 setUpEach(document, '[data-countdown]', setUpCountdown);
-setUpEach(document, '[data-clip]', countFirstPlay);
+setUpEach(document, '[data-player]', setUpRecordedVideo);
 setUpEach(document, '[data-order]', watchOrderState);
 setUpEach(document, '[data-preferences]', setUpPreferences);
 setUpEach(document, '[data-sign-out]', setUpSignOut);

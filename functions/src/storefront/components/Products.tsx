@@ -44,7 +44,11 @@ export const ProductGrid: FC<{ products: Product[] }> = ({ products }) => {
         <li>
           <a class="product-card" href={`${basePath}/products/${product.id}`}>
             <Picture url={product.images[0]} shape="square">
-              {product.status === 'sold_out' && <span class="picture-veil">{strings.common.soldOut}</span>}
+              {product.status === 'sold_out' && (
+                <span class="picture-veil">
+                  <span class="pill">{strings.common.soldOut}</span>
+                </span>
+              )}
               <LowStockPill product={product} />
             </Picture>
             <span class="two-lines">{product.name}</span>

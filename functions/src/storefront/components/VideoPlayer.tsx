@@ -1,6 +1,8 @@
 /** @jsxImportSource hono/jsx */
 import type { FC } from 'hono/jsx';
+import { Icon } from './Icon';
 import { ShareButton } from './ShareButton';
+import { useView } from './viewContext';
 
 interface VideoPlayerProps {
   url: string;
@@ -13,16 +15,12 @@ interface VideoPlayerProps {
 
 export const VideoPlayer: FC<VideoPlayerProps> = ({ url, posterUrl, title, caption, clipId }) => (
   <>
-    <video
-      class="player full-width"
-      src={url}
-      poster={posterUrl ?? undefined}
-      data-clip={clipId}
-      aria-label={title}
-      preload="none"
-      controls
-      playsinline
-    />
+    <div class="player full-width" data-player data-clip={clipId}>
+      <video src={url} poster={posterUrl ?? undefined} aria-label={title} preload="none" playsinline />
+      <button type="button" class="play-button glass" aria-label={useView().strings.live.play}>
+        <Icon name="play" />
+      </button>
+    </div>
     <div class="row">
       <div class="column grow">
         <h1>{title}</h1>

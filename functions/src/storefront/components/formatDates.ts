@@ -18,6 +18,8 @@ export const formatDateTime = createFormatter({
   month: 'short',
   day: 'numeric',
   weekday: 'short',
+  // Node's Korean data writes the day period in English, so times use the 24-hour clock.
+  hourCycle: 'h23',
   hour: 'numeric',
   minute: '2-digit',
 });

@@ -171,7 +171,7 @@ export const ko: Strings = {
     view: '주문 상세',
     done: '확인',
     states: {
-      pending: '입금 대기',
+      pending: '결제 대기',
       paid: '결제 완료',
       confirmed: '배송 준비 중',
       shipped: '발송 완료',

@@ -74,7 +74,7 @@ const StageNotices: FC<{ productsSheetPath: string }> = ({ productsSheetPath }) 
       <div data-stage="ended" hidden>
         <Notice icon="heart" title={live.endedTitle} message={live.replayProcessing} />
       </div>
-      <button type="button" class="live-play glass" data-stage="paused" aria-label={live.play} hidden>
+      <button type="button" class="play-button glass" data-stage="paused" aria-label={live.play} hidden>
         <Icon name="play" />
       </button>
     </div>

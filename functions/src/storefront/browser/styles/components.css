@@ -111,6 +111,17 @@
   height: 44px;
   border-radius: 50%;
 }
+.play-button {
+  display: grid;
+  place-items: center;
+  width: 76px;
+  height: 76px;
+  border-radius: 50%;
+}
+.play-button .icon {
+  width: 34px;
+  height: 34px;
+}
 .glass {
   background: rgb(15 18 30 / 55%);
   color: #fff;
@@ -261,9 +272,13 @@
   inset: 0;
   display: grid;
   place-items: center;
-  background: rgb(15 18 30 / 60%);
+  background: rgb(255 255 255 / 55%);
+}
+.picture-veil .pill {
+  padding: 6px 16px;
+  background: var(--text);
   color: #fff;
-  font-weight: 700;
+  font-size: 0.875rem;
 }
 .picture-number {
   position: absolute;

@@ -82,17 +82,6 @@
   align-items: center;
   gap: 10px;
 }
-.live-play {
-  display: grid;
-  place-items: center;
-  width: 76px;
-  height: 76px;
-  border-radius: 50%;
-}
-.live-play .icon {
-  width: 34px;
-  height: 34px;
-}
 
 .live-footer {
   position: relative;
@@ -174,6 +163,17 @@
 }
 .pinned .button {
   min-width: 72px;
+}
+
+/* The video stays in view above the sheet. */
+@media (min-height: 481px) {
+  .live ~ .sheet {
+    max-height: 75dvh;
+  }
+}
+
+.live ~ .sheet::backdrop {
+  background: rgb(15 18 30 / 12%);
 }
 
 @media (max-height: 700px) {

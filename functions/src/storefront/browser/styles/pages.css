@@ -261,9 +261,22 @@
   background: var(--surface);
 }
 .player {
-  width: calc(100% + 2 * var(--gutter));
-  height: 58vh;
+  display: grid;
+  place-items: center;
   background: #0f121e;
+}
+.player > * {
+  grid-area: 1 / 1;
+}
+.player video {
+  width: 100%;
+  height: 56vh;
+}
+.player video:not([controls]) {
+  object-fit: cover;
+}
+.player .play-button {
+  position: relative;
 }
 
 .countdown {
