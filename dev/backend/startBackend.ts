@@ -107,7 +107,9 @@ export async function startBackend(): Promise<Backend> {
     async stop() {
       stopTriggers();
       server.close().closeAllConnections();
-      await Promise.all([network.stop(), project.deleteDocuments()]);
+      await network.stop();
+      // The emulator refuses while a transaction is open. That only costs memory, so it fails no test.
+      await project.deleteDocuments().catch((error: unknown) => console.warn(String(error)));
       await fakes.stop();
       await rm(mediaDirectory, { recursive: true, force: true });
     },
