@@ -5,6 +5,7 @@ import { getRequestListener } from '@hono/node-server';
 import { Hono } from 'hono';
 import { createFakeDnsServer, type FakeDnsServer } from './dns/createFakeDnsServer';
 import { createFakeGateway, type FakeGateway } from './gateway/createFakeGateway';
+import { createFakeHlsServer } from './hls/createFakeHlsServer';
 import { createFakeIdentityServer, type FakeIdentityServer } from './identity/createFakeIdentityServer';
 import { startSmtpInbox, type SmtpInbox } from './mail/startSmtpInbox';
 import { createFakeMediaServer, type FakeMediaServer } from './media/createFakeMediaServer';
@@ -39,6 +40,7 @@ export async function startFakeServices({
     social: createFakeSocialServer(),
     identity: createFakeIdentityServer(),
     dns: createFakeDnsServer(),
+    hls: createFakeHlsServer(),
   };
   const app = new Hono();
   for (const [name, fake] of Object.entries(httpFakes)) app.route(`/${name}`, fake.routes);

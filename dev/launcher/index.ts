@@ -62,7 +62,11 @@ runMain(async () => {
     autoSignInToken: ownerSignInToken,
     initialPath: `/console/${shop.broadcasts.next.id}`,
   };
-  const links = { 'Seller app': WEB_APP_URL, 'Web store': shop.storeUrl };
+  const links = {
+    'Seller app': WEB_APP_URL,
+    'Web store': shop.storeUrl,
+    'DNS records': `${environment.fakes.url}/dns`,
+  };
   const controlApp = createControlApp({ environment, sender, simulator, appConfig, links });
   await listenOnPort(
     createServer(getRequestListener(controlApp.fetch, { overrideGlobalObjects: false })),
