@@ -84,6 +84,7 @@ test('live page', async ({ page, backend, shop, streamTestSender, language, capt
   await capture('main-live');
   await page.goto(`${shop.storeUrl}/live/${broadcast.id}`);
   await expect(page.locator('.chat-reply')).toBeVisible();
+  await expect(page.locator('.live-playing')).toBeVisible();
   await capture('live');
   await page.locator('[data-open-products]').click();
   await expect(page.locator('#sheet li').first()).toBeVisible();
