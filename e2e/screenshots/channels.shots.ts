@@ -122,3 +122,17 @@ test('Instagram key', async ({ shop, openApp, page, capture, language }) => {
   await expect(card.getByText(strings.keyReady)).toBeVisible();
   await capture('instagram-key-saved');
 });
+
+test('loading', async ({ backend, openApp, page, capture, language }) => {
+  const { channels: strings, common } = CATALOGS[language];
+  await openApp({ user: (await insertStore(backend.context)).owner, path: '/more' });
+  const channelsRow = page.getByText(strings.title, { exact: true });
+  await expect(channelsRow).toBeVisible();
+  backend.network.stall();
+  await channelsRow.click();
+  await expect(page.getByRole('progressbar', { name: common.loading })).toBeVisible();
+  await capture('loading');
+
+  await expect(page.getByText(common.noCacheTitle)).toBeVisible();
+  await capture('offline-without-cache');
+});

@@ -2,7 +2,7 @@ export const MAX_STREAM_URL_LENGTH = 300;
 export const MAX_STREAM_KEY_LENGTH = 1000;
 
 const INSTAGRAM_INGEST_DOMAINS = ['instagram.com', 'fbcdn.net', 'facebook.com'];
-// A pattern instead of URL, which React Native implements only for HTTP. It admits no user name, query or fragment.
+// Stricter than a URL parser: it admits no user name, query or fragment, on which parsers disagree.
 const STREAM_URL_PATTERN = /^rtmps?:\/\/([a-z0-9.-]+)(?::(?:80|443|1935))?(?:\/[\w-]+)+\/?$/i;
 const STREAM_KEY_PATTERN = /^[\w-][\w.~%?&=+:-]*$/;
 const USERNAME_PATTERN = /^[a-z0-9._]{1,30}$/;

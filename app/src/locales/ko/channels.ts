@@ -11,7 +11,7 @@ export const channels: typeof english = {
   videoOnly: '스트림 키로 영상만 송출',
   accountWithChat: (accountName) => `${accountName} · 영상과 채팅`,
   accountWithoutChat: (accountName) => `${accountName} · 영상만, 채팅 없음`,
-  messengerPitch: '문자를 보낸 시청자에게 링크 발송',
+  messengerPitch: '문자가 오면 링크 자동 발송',
   messengerSummary: (nickname) => `‘${nickname}’ 문자에 링크 발송`,
   notConfigured: '아직 준비 중인 채널이에요',
   statuses: {
