@@ -24,7 +24,6 @@ function createProject(platform) {
     roots: ['<rootDir>/app'],
     testMatch: ['<rootDir>/app/**/*.test.{ts,tsx}'],
     testEnvironment: '<rootDir>/app/test/jestEnvironment.js',
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/app/test/setUpJest.ts'],
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],

@@ -29,6 +29,7 @@ const config: ExpoConfig = {
     package: 'app.dangol.seller',
     // The offline cache holds customer names, which must not enter a cloud backup.
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/mark.png',

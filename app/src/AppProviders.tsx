@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { MenuProvider } from 'react-native-popup-menu';
 import { Provider } from 'react-redux';
 import { ErrorBoundary, ToastHost } from './components/common';
@@ -19,12 +18,12 @@ export function AppProviders({ services, store, children }: AppProvidersProps): 
   return (
     <ServicesContext value={services}>
       <Provider store={store}>
-        <GestureHandlerRootView style={styles.root}>
+        <View style={styles.root}>
           <MenuProvider backHandler skipInstanceCheck>
             <ErrorBoundary>{children}</ErrorBoundary>
           </MenuProvider>
           <ToastHost />
-        </GestureHandlerRootView>
+        </View>
       </Provider>
     </ServicesContext>
   );

@@ -9,7 +9,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 jest.mock('expo-linking', () => ({ createURL: (path: string) => `dangol://${path.replace(/^\//, '')}` }));
 
 declare const nodeGlobals: Record<string, unknown>;

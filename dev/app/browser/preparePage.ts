@@ -13,11 +13,12 @@ const FONT_MODULES_BY_WEIGHT = {
   700: Poppins_700Bold,
 };
 
-// A phone-sized frame on a desktop, the phone's sans-serif fallback for Hangul and ₩, and its word wrapping.
+// A phone-sized frame on a desktop, the phone's sans-serif fallback for Hangul and ₩, its word wrapping and its switch thumb.
 const PAGE_STYLES = `
   html { background: ${colors.header}; }
   body { max-width: 430px; margin: 0 auto; transform: translateZ(0); word-break: keep-all; }
   [style*='${FONT_FAMILY}'] { font-family: ${FONT_FAMILY}, 'Noto Sans CJK KR', sans-serif !important; }
+  div:has(> input[role='switch']) > div:nth-child(2) { background-color: ${colors.white} !important; }
   input, textarea { outline: none; }
   * { scrollbar-width: none; }
 `;

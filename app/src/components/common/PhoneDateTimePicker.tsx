@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState, type ReactElement } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useLanguage, useStrings } from '../../hooks/useStrings';
 import type { DateTimePickerProps } from '../../services/device/deviceServices';
@@ -42,36 +42,28 @@ function IosDateTimePicker({
 }
 
 /** Android has no combined picker, so a date dialog is followed by a time dialog. */
-function AndroidDateTimePicker({
-  valueMs,
-  minimumMs,
-  onConfirm,
-  onCancel,
-}: DateTimePickerProps): ReactElement {
-  const [pickedDate, setPickedDate] = useState<Date | null>(null);
-  if (pickedDate) {
-    return (
-      <DateTimePicker
-        key="time"
-        mode="time"
-        timeZoneName={TIME_ZONE}
-        value={pickedDate}
-        onValueChange={(_event, date) => onConfirm(date.getTime())}
-        onDismiss={onCancel}
-      />
-    );
-  }
-  return (
-    <DateTimePicker
-      key="date"
-      mode="date"
-      timeZoneName={TIME_ZONE}
-      value={new Date(valueMs)}
-      minimumDate={minimumMs === undefined ? undefined : new Date(minimumMs)}
-      onValueChange={(_event, date) => setPickedDate(date)}
-      onDismiss={onCancel}
-    />
-  );
+function AndroidDateTimePicker({ valueMs, minimumMs, onConfirm, onCancel }: DateTimePickerProps): null {
+  // Opened once, imperatively: the declarative picker resets the seller's selection on every render.
+  const openDialogs = useEffectEvent(() => {
+    const sharedOptions = { timeZoneName: TIME_ZONE, onDismiss: onCancel };
+    DateTimePickerAndroid.open({
+      ...sharedOptions,
+      mode: 'date',
+      value: new Date(valueMs),
+      minimumDate: minimumMs === undefined ? undefined : new Date(minimumMs),
+      onValueChange: (_dateEvent, date) =>
+        DateTimePickerAndroid.open({
+          ...sharedOptions,
+          mode: 'time',
+          value: date,
+          onValueChange: (_timeEvent, dateTime) => onConfirm(dateTime.getTime()),
+        }),
+    });
+  });
+
+  useEffect(() => openDialogs(), []);
+
+  return null;
 }
 
 export const PhoneDateTimePicker = Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker;

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { colors, darkTheme, radius, shadows, spacing } from '../../constants';
+import { colors, darkTheme, lightTheme, radius, shadows, spacing } from '../../constants';
 import { playHaptic } from '../../lib/haptics';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -65,7 +65,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radius.card,
-    backgroundColor: darkTheme.surfaceRaised,
+    borderWidth: 1,
+    borderColor: lightTheme.secondary,
+    backgroundColor: lightTheme.text,
     boxShadow: shadows.overlay,
     pointerEvents: 'none',
   },

@@ -27,6 +27,7 @@ export * from './KeyboardAvoidingArea';
 export * from './ListGroup';
 export * from './ListRow';
 export * from './MediaIssueBanner';
+export * from './NumberedSteps';
 export * from './OrderStatePill';
 export * from './PagedList';
 export * from './Pill';

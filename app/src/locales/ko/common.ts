@@ -45,7 +45,7 @@ export const common: typeof english = {
   orderStates: {
     pending: '입금 대기',
     paid: '결제 완료',
-    confirmed: '주문 확정',
+    confirmed: '확정 완료',
     shipped: '발송 완료',
     cancelled: '취소됨',
   },
