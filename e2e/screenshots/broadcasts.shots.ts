@@ -57,6 +57,8 @@ test('form', async ({ shop, openApp, page, capture, language }) => {
   await openApp({ user: shop.owner, path: `/broadcasts/form?broadcastId=${shop.broadcasts.next.id}` });
   await expect(page.getByText(shop.products.coat.name)).toBeVisible();
   await capture('form');
+  await page.getByRole('button', { name: strings.reorder }).scrollIntoViewIfNeeded();
+  await capture('form-products');
   await page.getByRole('button', { name: strings.manageChannels }).scrollIntoViewIfNeeded();
   await capture('form-channels');
 
@@ -94,6 +96,20 @@ test('encoder', async ({ backend, shop, openApp, page, capture, language }) => {
   await openApp({ user: shop.owner, path: `/broadcasts/${liveBroadcast.id}/encoder` });
   await expect(page.getByText(strings.keyHint)).toBeVisible();
   await capture('encoder-live');
+});
+
+test('encoder without its settings', async ({ backend, openApp, page, capture, language }) => {
+  const { broadcasts: strings, common } = CATALOGS[language];
+  const { store, owner } = await insertStore(backend.context);
+  const broadcast = await insertBroadcast(backend.context, store.id);
+  await page.route('**/handleSellerRequest', (route) => route.abort());
+  await openApp({ user: owner, path: `/broadcasts/${broadcast.id}/encoder` });
+  await expect(page.getByRole('button', { name: common.retry })).toBeVisible();
+  await capture('encoder-error');
+
+  backend.network.cut();
+  await expect(page.getByText(strings.encoder.offlineMessage)).toBeVisible();
+  await capture('encoder-offline');
 });
 
 test('suspended', async ({ backend, openApp, page, capture, language }) => {

@@ -45,6 +45,20 @@ test('failures', async ({ backend, shop, openApp, page, capture, language }) => 
   await capture('offline');
 });
 
+test('loading', async ({ backend, shop, openApp, page, capture, language }) => {
+  const { broadcasts, common } = CATALOGS[language];
+  await openApp({ user: shop.owner, path: '/broadcasts' });
+  await page.getByRole('tab', { name: broadcasts.states.ended }).click();
+  const broadcastRow = page.getByText(shop.broadcasts.ended.title);
+  await expect(broadcastRow).toBeVisible();
+
+  backend.network.stall();
+  await broadcastRow.click();
+  await capture('loading');
+  await expect(page.getByText(common.noCacheTitle).last()).toBeVisible();
+  await capture('offline-uncached');
+});
+
 test('revision', async ({ backend, openApp, page, capture, language }) => {
   const strings = CATALOGS[language].settlement;
   const { context } = backend;

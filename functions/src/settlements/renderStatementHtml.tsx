@@ -184,7 +184,7 @@ export function renderStatementHtml(
         <title>{STATEMENT_LABELS[language].heading(statement.revision)}</title>
       </head>
       <body
-        style={`margin:0;padding:20px 12px;background:#F7F8FC;font-family:${FONT_FAMILY};line-height:1.5`}
+        style={`margin:0;padding:20px 12px;background:#F7F8FC;font-family:${FONT_FAMILY};line-height:1.5;word-break:keep-all`}
       >
         <StatementBody statement={statement} storeName={storeName} language={language} />
       </body>

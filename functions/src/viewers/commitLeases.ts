@@ -54,9 +54,9 @@ async function readShards(
   }));
   const collection = getCollection(context, 'viewer_shards');
   const snapshots = await context.firestore.getAll(...emptyShards.map(({ id }) => collection.doc(id)));
-  return emptyShards.map((emptyShard, position) => ({
-    shard: { ...emptyShard, ...snapshots[position]?.data() },
-    updateTime: snapshots[position]?.updateTime,
+  return emptyShards.map((emptyShard, snapshotIndex) => ({
+    shard: { ...emptyShard, ...snapshots[snapshotIndex]?.data() },
+    updateTime: snapshots[snapshotIndex]?.updateTime,
   }));
 }
 

@@ -51,7 +51,7 @@ export const broadcasts = {
     productsHint: 'Viewers see them numbered in this order.',
     chooseProducts: 'Choose products',
     addAllOnSale: 'Add all on sale',
-    nothingToAdd: 'No more products are on sale.',
+    nothingToAdd: 'No products are on sale yet.',
     reorder: 'Reorder',
     reorderHint: 'Tap a product, then move it with the buttons below.',
     numberedProduct: (position: number, name: string): string => `No. ${position}, ${name}`,

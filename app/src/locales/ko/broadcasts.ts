@@ -50,7 +50,7 @@ export const broadcasts: typeof english = {
     productsHint: '시청자에게도 이 순서대로 번호가 보여요.',
     chooseProducts: '상품 선택',
     addAllOnSale: '판매 중 전체 담기',
-    nothingToAdd: '더 담을 판매 중 상품이 없어요.',
+    nothingToAdd: '아직 판매 중인 상품이 없어요.',
     reorder: '순서 변경',
     reorderHint: '상품을 누른 뒤 아래 버튼으로 옮겨 주세요.',
     numberedProduct: (position, name) => `${position}번 ${name}`,
