@@ -73,15 +73,16 @@ async function appendRecords(
     page.text += `${lastDocumentId === null ? '' : ','}\n${serializeRecord(context, document.data())}`;
     page.recordCount += 1;
     lastDocumentId = document.id;
-    if (isPageFull(page)) return { sectionIndex, lastDocumentId };
+    if (page.text.length >= MAX_PAGE_CHARACTERS) return { sectionIndex, lastDocumentId };
   }
   if (snapshot.size === QUERY_LIMIT) return { sectionIndex, lastDocumentId };
   page.text += '\n]';
   return { sectionIndex: sectionIndex + 1, lastDocumentId: null };
 }
 
-function isPageFull(page: ExportPage): boolean {
-  return page.recordCount >= MAX_PAGE_RECORDS || page.text.length >= MAX_PAGE_CHARACTERS;
+/** Stops well short of the limits, because the rest of a query that overfills a page has to be read again. */
+function hasRoomForQuery(page: ExportPage): boolean {
+  return page.recordCount + QUERY_LIMIT <= MAX_PAGE_RECORDS && page.text.length < MAX_PAGE_CHARACTERS / 2;
 }
 
 /** Returns one page of the export, so that neither the server's memory nor the phone's grows with the store. */
@@ -96,7 +97,7 @@ export async function exportStoreData(
   do {
     cursor = await appendRecords(context, caller.storeId, cursor, page);
     if (cursor.sectionIndex === EXPORTED_COLLECTIONS.length) return { ...page, text: `${page.text}\n}\n` };
-  } while (!isPageFull(page));
+  } while (hasRoomForQuery(page));
   return { ...page, nextCursor: cursor };
 }
 

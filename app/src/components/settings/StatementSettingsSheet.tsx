@@ -1,19 +1,17 @@
 import { findEmailProblem, LANGUAGES } from '@dangol/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useIsOffline } from '../../hooks/useConnection';
 import { useForm } from '../../hooks/useForm';
 import { useCallSellerAction } from '../../hooks/useSellerAction';
 import { useStore } from '../../hooks/useSession';
 import { useStrings } from '../../hooks/useStrings';
-import { Banner, Button, ChipRow, Field, Sheet, showToast } from '../common';
+import { ChipRow, Field, FormSheet, showToast } from '../common';
 import { EmailField } from './EmailField';
 
 /** Mount it to open it, so that the form starts from the stored values. */
 export function StatementSettingsSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { common, settings, storeSetup } = useStrings();
   const store = useStore();
-  const isOffline = useIsOffline();
   const callAction = useCallSellerAction();
   const form = useForm({
     initialValues: { statementEmail: store.statement_email, language: store.language },
@@ -27,19 +25,7 @@ export function StatementSettingsSheet({ onClose }: { onClose: () => void }): Re
   });
 
   return (
-    <Sheet
-      isVisible
-      title={settings.statements.title}
-      onClose={onClose}
-      footer={
-        <Button
-          label={common.save}
-          isLoading={form.isSubmitting}
-          isDisabled={isOffline}
-          onPress={form.submit}
-        />
-      }
-    >
+    <FormSheet form={form} title={settings.statements.title} onClose={onClose}>
       <EmailField
         label={storeSetup.statementEmail}
         hint={storeSetup.statementEmailHint}
@@ -56,10 +42,7 @@ export function StatementSettingsSheet({ onClose }: { onClose: () => void }): Re
           contentStyle={styles.languages}
         />
       </Field>
-      {form.submitError && !form.errors.statementEmail ? (
-        <Banner tone="danger" message={form.submitError} />
-      ) : null}
-    </Sheet>
+    </FormSheet>
   );
 }
 
