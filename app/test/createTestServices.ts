@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup } from '@testing-library/react-native';
+import { cleanupAsync } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
 import { disableNetwork } from 'firebase/firestore';
@@ -14,7 +14,7 @@ let openServices: AppServices[] = [];
 
 /** Unmounts everything and closes the Firebase clients, as quitting the app would. Device storage is kept. */
 export async function quitApp(): Promise<void> {
-  cleanup();
+  await cleanupAsync();
   const closingServices = openServices;
   openServices = [];
   await Promise.all(closingServices.map(({ auth }) => deleteApp(auth.app)));

@@ -1,9 +1,7 @@
-import type { OrderState } from '@dangol/domain';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-
-export type OrderListFilter = OrderState | 'overdue' | 'refund_due';
+import type { OrderListFilter } from '../hooks/orders/orderQueries';
 
 export type TabParams = {
   Home: undefined;

@@ -1,8 +1,9 @@
-import { isOrderOverdue, ORDER_STATES, type Order } from '@dangol/domain';
-import type { OrderListFilter } from '../../navigation/routes';
+import { isOrderOverdue, ORDER_STATES, type Order, type OrderState } from '@dangol/domain';
 import type { QueryFilter, StoreQuery } from '../../services/database/storeQuery';
 
 export const ORDER_PAGE_SIZE = 30;
+
+export type OrderListFilter = OrderState | 'overdue' | 'refund_due';
 
 export interface OrderScope {
   filter: OrderListFilter | 'all';

@@ -1,7 +1,6 @@
-import type { OrderListFilter } from '../../navigation/routes';
 import { useFetchedCount } from '../useFetchedCount';
 import { useOrderSummary } from '../useOrderSummary';
-import { buildOrderCountQuery } from './orderQueries';
+import { buildOrderCountQuery, type OrderListFilter } from './orderQueries';
 
 export type OrderCounts = Partial<Record<OrderListFilter, number>>;
 
