@@ -104,7 +104,9 @@ test('chat, orders and products', async ({ backend, shop, streamTestSender, lang
   await capture('message-selected');
   await sendReply(page, language, ANSWER[language]);
   await expect(page.getByLabel(`${common.channelNames.store}: ${strings.reply.states.sent}`)).toBeVisible();
-  await expect(page.getByLabel(`Instagram: ${strings.status.states.live}`)).toBeVisible();
+  await expect(
+    page.getByLabel(`${common.channelNames.video_c}:  ${strings.status.states.live}`),
+  ).toBeVisible();
   await capture('chat');
 
   await getMessage(page, QUESTION[language]).click();
@@ -237,6 +239,21 @@ test('before the first order, and long values', async ({
   await page.getByTestId('console').getByRole('textbox').fill('감사합니다 '.repeat(35));
   await expect(getButton(page, strings.newCount('3'))).toBeVisible();
   await capture('scrolled-up-long-values');
+});
+
+test('loading', async ({ backend, shop, streamTestSender, language, openApp, capture }) => {
+  const { common } = CATALOGS[language];
+  await streamTestSender.startEncoder(shop.broadcasts.next);
+  const page = await openApp({ user: shop.owner, path: '/more' });
+  const liveBar = page
+    .getByRole('button')
+    .filter({ hasText: common.returnToConsole })
+    .filter({ hasText: shop.broadcasts.next.title });
+  await expect(liveBar).toBeVisible();
+  backend.network.stall();
+  await liveBar.click();
+  await expect(page.getByTestId('console').getByLabel(common.loading)).toBeVisible();
+  await capture('loading');
 });
 
 test('failed start and unknown broadcast', async ({ shop, language, openApp, capture }) => {

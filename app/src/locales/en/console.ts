@@ -164,6 +164,7 @@ export const liveConsole = {
     stock: 'Stock',
     photo: 'Photo (optional)',
     addAndPin: 'Add and pin',
+    added: 'Added and on sale',
     photoIncomplete: 'Retry or remove the photo to continue.',
   },
   stock: {

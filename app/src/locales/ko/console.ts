@@ -165,6 +165,7 @@ export const liveConsole: typeof english = {
     stock: '재고',
     photo: '사진 (선택)',
     addAndPin: '등록하고 고정',
+    added: '등록했어요. 지금 판매 중이에요.',
     photoIncomplete: '사진을 다시 올리거나 지운 뒤 계속해 주세요.',
   },
   stock: {

@@ -132,6 +132,7 @@ it('shows the cached console and sends a queued reply after a restart', async ()
   await pressButton('Send');
   // Quitting a real app also stops its retry loop, which in Jest would outlive it and send the reply.
   services.sellerClient.call = () => new Promise(() => undefined);
+  await screen.unmountAsync();
   await quitApp();
 
   await renderApp(backend, { path });

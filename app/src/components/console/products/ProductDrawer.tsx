@@ -6,7 +6,7 @@ import { useProductSearch, type DrawerProduct } from '../../../hooks/console/use
 import { useIsOffline } from '../../../hooks/useConnection';
 import type { QueryResult } from '../../../hooks/useQuery';
 import { useStrings } from '../../../hooks/useStrings';
-import { AppText, Button, SearchField, Sheet } from '../../common';
+import { AppText, Button, SearchField, Sheet, showToast } from '../../common';
 import { FeedPlaceholder } from '../FeedPlaceholder';
 import { DrawerProductRow } from './DrawerProductRow';
 import { QuickAddSheet } from './QuickAddSheet';
@@ -39,6 +39,13 @@ export function ProductDrawer({
   function pinAndClose(productId: string): void {
     onPin(productId);
     onClose();
+  }
+
+  // The drawer stays open: iOS cannot be relied on to dismiss two stacked modals at once.
+  function pinNewProduct(productId: string): void {
+    onPin(productId);
+    setIsAdding(false);
+    showToast(products.added);
   }
 
   function renderProduct({ item, index }: { item: DrawerProduct; index: number }): ReactElement {
@@ -105,7 +112,7 @@ export function ProductDrawer({
         />
       )}
       {stockProduct && <StockSheet product={stockProduct} onClose={() => setStockProductId(null)} />}
-      {isAdding && <QuickAddSheet onCreated={pinAndClose} onClose={() => setIsAdding(false)} />}
+      {isAdding && <QuickAddSheet onCreated={pinNewProduct} onClose={() => setIsAdding(false)} />}
     </Sheet>
   );
 }

@@ -4,7 +4,7 @@ import { spacing } from '../../../constants';
 import { useQuickAddForm } from '../../../hooks/console/useQuickAddForm';
 import { useIsOffline } from '../../../hooks/useConnection';
 import { useStrings } from '../../../hooks/useStrings';
-import { Banner, Button, ConfirmDialog, ImageSlot, Sheet, TextField } from '../../common';
+import { Banner, Button, DiscardDialog, ImageSlot, Sheet, TextField } from '../../common';
 
 interface QuickAddSheetProps {
   onCreated: (productId: string) => void;
@@ -12,10 +12,7 @@ interface QuickAddSheetProps {
 }
 
 export function QuickAddSheet({ onCreated, onClose }: QuickAddSheetProps): ReactElement {
-  const {
-    common,
-    console: { products },
-  } = useStrings();
+  const { products } = useStrings().console;
   const isOffline = useIsOffline();
   const { form, photo } = useQuickAddForm(onCreated);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -24,11 +21,6 @@ export function QuickAddSheet({ onCreated, onClose }: QuickAddSheetProps): React
     if (form.isSubmitting) return;
     if (form.isDirty || photo.isDirty) setIsConfirmingDiscard(true);
     else onClose();
-  }
-
-  function discard(): void {
-    photo.items.forEach((item) => photo.remove(item.id));
-    onClose();
   }
 
   return (
@@ -71,14 +63,9 @@ export function QuickAddSheet({ onCreated, onClose }: QuickAddSheetProps): React
         media={photo}
         hint={photo.uploadErrorMessage ? products.photoIncomplete : undefined}
       />
-      <ConfirmDialog
+      <DiscardDialog
         isVisible={isConfirmingDiscard}
-        isDestructive
-        title={common.discardTitle}
-        message={common.discardMessage}
-        confirmLabel={common.discard}
-        cancelLabel={common.keepEditing}
-        onConfirm={discard}
+        onConfirm={onClose}
         onCancel={() => setIsConfirmingDiscard(false)}
       />
     </Sheet>
