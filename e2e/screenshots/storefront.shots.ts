@@ -170,6 +170,10 @@ test('orders', async ({ page, backend, shop, language, capture }) => {
   }
   await page.goto(`${shop.storeUrl}/me`);
   await capture('member', { fullPage: true });
+  const unreadableOrder = await placeFixtureOrder(context, shop.products.gloves, { memberId: member.id });
+  await getCollection(context, 'orders').doc(unreadableOrder.id).update({ address_enc: 'corrupt' });
+  await page.goto(`${shop.storeUrl}/orders/${unreadableOrder.id}`);
+  await capture('server-error');
 });
 
 test('stores in other states', async ({ page, backend, capture }) => {

@@ -219,6 +219,20 @@ describe('the order page', () => {
     expect((await otherBuyer.request(`/sheets/orders/${order.id}`)).status).toBe(404);
   });
 
+  it('shows the error page when the order cannot be read', async () => {
+    const member = await insertMember(server.context, store.id);
+    const product = await insertProduct(server.context, store.id);
+    const order = await placeFixtureOrder(server.context, product, { memberId: member.id });
+    await getCollection(server.context, 'orders').doc(order.id).update({ address_enc: 'corrupt' });
+
+    const response = await createTestBuyer(server, store, member).request(`/orders/${order.id}`);
+
+    expect([response.status, await response.text()]).toEqual([
+      500,
+      expect.stringContaining('<h1>Something went wrong</h1>'),
+    ]);
+  });
+
   it('asks a signed-out visitor to sign in', async () => {
     const order = await placeFixtureOrder(server.context, await insertProduct(server.context, store.id));
 

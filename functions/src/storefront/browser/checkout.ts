@@ -56,8 +56,11 @@ export function setUpCheckout(form: HTMLFormElement): void {
     if (pointsInput) pointsInput.max = String(maxPoints);
     setText(getElement(form, '[data-total]'), formatWon(subtotalKrw - points));
 
+    // The choice may be scrolled out of view, so the footer repeats it.
+    const payMethodInput = getElement<HTMLInputElement>(form, '[name="payMethod"]:checked');
+    setText(getElement(form, '[data-pay-method]'), payMethodInput.closest('label')?.textContent ?? '');
     const depositorFields = getElement<HTMLFieldSetElement>(form, '[data-depositor]');
-    depositorFields.disabled = new FormData(form).get('payMethod') !== 'bank_transfer';
+    depositorFields.disabled = payMethodInput.value !== 'bank_transfer';
     depositorFields.hidden = depositorFields.disabled;
   }
 

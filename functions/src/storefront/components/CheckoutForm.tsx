@@ -230,7 +230,9 @@ export const CheckoutForm: FC<CheckoutProps> = ({ product, member, savedAddress 
         <FormError />
         <div class="row">
           <p class="column">
-            <span class="caption">{checkout.total}</span>
+            <span class="caption">
+              {checkout.total} · <span data-pay-method />
+            </span>
             <output class="amount" data-total />
           </p>
           <button type="submit" class="button grow">

@@ -1,6 +1,9 @@
 @import './base.css';
-@import './components.css';
+@import './controls.css';
+@import './content.css';
 @import './forms.css';
 @import './sheet.css';
-@import './pages.css';
+@import './layout.css';
+@import './mainPage.css';
+@import './detailPages.css';
 @import './live.css';
