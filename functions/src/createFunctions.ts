@@ -28,7 +28,10 @@ function memoize<Value>(createValue: () => Value): () => Value {
   return () => (value ??= createValue());
 }
 
-function getRequestOrigin({ auth, rawRequest }: CallableRequest<unknown>): RequestOrigin {
+function getRequestOrigin(
+  context: ServerContext,
+  { auth, rawRequest }: CallableRequest<unknown>,
+): RequestOrigin {
   const user = auth && {
     userId: auth.uid,
     verifiedEmail: auth.token.email_verified ? (auth.token.email?.toLowerCase() ?? null) : null,
@@ -36,7 +39,7 @@ function getRequestOrigin({ auth, rawRequest }: CallableRequest<unknown>): Reque
   };
   return {
     user: user ?? null,
-    ipAddress: getClientAddress(rawRequest.get('x-forwarded-for')),
+    ipAddress: getClientAddress(context, rawRequest.get('x-forwarded-for')),
     bodyBytes: rawRequest.rawBody.length,
   };
 }
@@ -61,9 +64,11 @@ export function createFunctions(
 
   return {
     handleSellerRequest: onCall({ ...options, timeoutSeconds: 120 }, (request: CallableRequest<unknown>) =>
-      runSellerRequest(getContext(), getRequestOrigin(request), request.data).catch((error: unknown) => {
-        throw toCallableError(error);
-      }),
+      runSellerRequest(getContext(), getRequestOrigin(getContext(), request), request.data).catch(
+        (error: unknown) => {
+          throw toCallableError(error);
+        },
+      ),
     ),
     // High concurrency sends simultaneous orders to one instance, where they share a transaction.
     serveStorefront: onRequest(

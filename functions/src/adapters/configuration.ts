@@ -14,6 +14,11 @@ const encryptionKeysSchema = z
     `Expected comma-separated base64 keys of ${AES_256_KEY_BYTES} bytes`,
   );
 
+const addressListSchema = z
+  .string()
+  .transform((addressList) => addressList.split(',').map((address) => address.trim()))
+  .pipe(z.array(z.union([z.ipv4(), z.ipv6()])));
+
 const oauthClientsSchema = z
   .string()
   .transform((jsonText, refinement): unknown => {
@@ -50,19 +55,25 @@ const secretsSchema = z.object({
   OAUTH_CLIENTS: oauthClientsSchema,
 });
 
-const configurationSchema = secretsSchema.extend({
-  WEBHOOK_URL: baseUrlSchema,
-  STOREFRONT_URL: baseUrlSchema,
-  STOREFRONT_BASE_DOMAIN: z.hostname().toLowerCase().optional(),
-  INGEST_URL: z.url({ protocol: /^rtmps?$/ }),
-  GATEWAY_URL: baseUrlSchema,
-  MAIL_FROM: z.email(),
-  S3_ENDPOINT: baseUrlSchema,
-  S3_BUCKET: z.string().min(1),
-  S3_REGION: z.string().min(1),
-  S3_ACCESS_KEY_ID: z.string().min(1),
-  MEDIA_BASE_URL: baseUrlSchema,
-});
+const configurationSchema = secretsSchema
+  .extend({
+    WEBHOOK_URL: baseUrlSchema,
+    STOREFRONT_URL: baseUrlSchema,
+    STOREFRONT_BASE_DOMAIN: z.hostname().toLowerCase().optional(),
+    LOAD_BALANCER_ADDRESSES: addressListSchema.optional(),
+    INGEST_URL: z.url({ protocol: /^rtmps?$/ }),
+    GATEWAY_URL: baseUrlSchema,
+    MAIL_FROM: z.email(),
+    S3_ENDPOINT: baseUrlSchema,
+    S3_BUCKET: z.string().min(1),
+    S3_REGION: z.string().min(1),
+    S3_ACCESS_KEY_ID: z.string().min(1),
+    MEDIA_BASE_URL: baseUrlSchema,
+  })
+  .refine((configuration) => !configuration.STOREFRONT_BASE_DOMAIN || configuration.LOAD_BALANCER_ADDRESSES, {
+    path: ['LOAD_BALANCER_ADDRESSES'],
+    message: 'Required with STOREFRONT_BASE_DOMAIN, or all buyers would share one rate limit',
+  });
 
 export type Configuration = z.infer<typeof configurationSchema>;
 export type OAuthClients = Configuration['OAUTH_CLIENTS'];

@@ -20,6 +20,7 @@ export function createServerAdapters(configuration: Configuration): ServerAdapte
       webhookUrl: configuration.WEBHOOK_URL,
       storefrontUrl: configuration.STOREFRONT_URL,
       storefrontBaseDomain: configuration.STOREFRONT_BASE_DOMAIN ?? null,
+      loadBalancerAddresses: configuration.LOAD_BALANCER_ADDRESSES ?? [],
     },
     clock: { getNowMs: Date.now },
     mailer: createSmtpMailer(configuration.SMTP_URL, configuration.MAIL_FROM),

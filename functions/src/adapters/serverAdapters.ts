@@ -25,6 +25,8 @@ export interface ServerSettings {
   storefrontUrl: string;
   /** Set when `<slug>.<storefrontBaseDomain>` reaches `serveStorefront`. */
   storefrontBaseDomain: string | null;
+  /** The public IP addresses of the load balancer in front of `serveStorefront`, if there is one. */
+  loadBalancerAddresses: string[];
 }
 
 /** Every outside service, behind an interface. The entry point supplies the implementations. */

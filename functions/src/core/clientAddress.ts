@@ -1,4 +1,14 @@
-/** Google's front end appends the connecting address to `X-Forwarded-For`. Earlier entries come from the client. */
-export function getClientAddress(forwardedForHeader: string | undefined): string {
-  return forwardedForHeader?.split(',').at(-1)?.trim() ?? 'unknown';
+import type { ServerContext } from './serverContext';
+
+/**
+ * Google's front end appends the client's address to `X-Forwarded-For`, and a load balancer appends its
+ * own after that. Earlier entries come from the client and are not trusted.
+ */
+export function getClientAddress(
+  { settings }: Pick<ServerContext, 'settings'>,
+  forwardedForHeader: string | undefined,
+): string {
+  const addresses = forwardedForHeader?.split(',').map((address) => address.trim()) ?? [];
+  const isBehindLoadBalancer = settings.loadBalancerAddresses.includes(addresses.at(-1) ?? '');
+  return addresses.at(isBehindLoadBalancer ? -2 : -1) ?? 'unknown';
 }

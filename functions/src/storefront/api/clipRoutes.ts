@@ -25,7 +25,7 @@ export function createClipRoutes(context: ServerContext): Hono<StoreEnv> {
   const limitPlays = createInstanceRateLimiter(CLIP_PLAY_LIMIT);
   return new Hono<StoreEnv>().post('/:id/plays', async (route) => {
     const clipId = getPathId(route);
-    limitPlays(`${getBuyerAddress(route)} ${clipId}`, context.clock.getNowMs());
+    limitPlays(`${getBuyerAddress(context, route)} ${clipId}`, context.clock.getNowMs());
     const clip = await getStoreDocument(context, 'short_clips', route.env.store.id, clipId);
     await enqueueClipPlay(context, clip.id, clip.store_id);
     return route.json({});

@@ -36,7 +36,7 @@ export function createLiveRoutes(context: ServerContext): Hono<StoreEnv> {
   const routes = new Hono<StoreEnv>();
 
   async function readLeaseRequest(route: StoreRoute): Promise<ViewerLeaseRequest> {
-    limitLeases(getBuyerAddress(route), context.clock.getNowMs());
+    limitLeases(getBuyerAddress(context, route), context.clock.getNowMs());
     const request = await readJsonBody(route, leaseSchema);
     return { ...request, storeId: route.env.store.id, broadcastId: getPathId(route) };
   }

@@ -63,7 +63,7 @@ export function createMemberRoutes(context: ServerContext): Hono<StoreEnv> {
       {
         senderName: store.name,
         language: getRequestLanguage(route, store.language),
-        ipAddress: getBuyerAddress(route),
+        ipAddress: getBuyerAddress(context, route),
       },
     );
     return route.json({});
@@ -81,7 +81,7 @@ export function createMemberRoutes(context: ServerContext): Hono<StoreEnv> {
   });
 
   routes.post('/join', async (route) => {
-    limitJoins(getBuyerAddress(route), context.clock.getNowMs());
+    limitJoins(getBuyerAddress(context, route), context.clock.getNowMs());
     const member = await joinStore(context, route.env.store.id, await readJsonBody(route, joinSchema));
     startSession(context, route, member);
     return route.json(toBuyerProfile(member));

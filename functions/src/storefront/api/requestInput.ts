@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { getClientAddress } from '../../core/clientAddress';
 import { documentIdSchema, parseJsonInput } from '../../core/parseInput';
 import { RequestError } from '../../core/requestError';
+import type { ServerContext } from '../../core/serverContext';
 import type { StoreRoute } from '../storeSite';
 
 /** One line of a buyer's text, trimmed and composed. */
@@ -29,6 +30,6 @@ export function getPathId(route: StoreRoute): string {
   return result.data;
 }
 
-export function getBuyerAddress(route: StoreRoute): string {
-  return getClientAddress(route.req.header('x-forwarded-for'));
+export function getBuyerAddress(context: ServerContext, route: StoreRoute): string {
+  return getClientAddress(context, route.req.header('x-forwarded-for'));
 }
