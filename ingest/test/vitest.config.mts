@@ -4,7 +4,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['ingest/test/*.test.ts'],
-    globalSetup: ['dev/emulators/setUpEmulators.ts'],
+    globalSetup: ['dev/emulators/setUpEmulators.ts', 'dev/build/setUpStorefrontAssets.ts'],
     // Encoders run in real time, and fall behind when they compete for cores.
     fileParallelism: false,
     silent: 'passed-only',

@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
+import { clearTimeout, setTimeout } from 'node:timers';
 
 import { getErrorMessage } from '../logging';
 import { waitUnlessAborted } from '../repeatUntilAborted';

@@ -1,10 +1,9 @@
 import { parseStock, type SupplierItem } from '@dangol/domain';
 import type { ReactElement } from 'react';
-import { useIsOffline } from '../../hooks/useConnection';
 import { useForm } from '../../hooks/useForm';
 import { useCallSellerAction } from '../../hooks/useSellerAction';
 import { useStrings } from '../../hooks/useStrings';
-import { Banner, Button, Sheet, showToast, TextField } from '../common';
+import { FormSheet, showToast, TextField } from '../common';
 import { SupplierItemSummary } from './SupplierItemSummary';
 
 export function AddSupplierItemSheet({
@@ -16,7 +15,6 @@ export function AddSupplierItemSheet({
 }): ReactElement {
   const strings = useStrings().products;
   const callAction = useCallSellerAction();
-  const isOffline = useIsOffline();
   const form = useForm({
     initialValues: { stockText: '' },
     validate: ({ stockText }) =>
@@ -30,18 +28,11 @@ export function AddSupplierItemSheet({
   });
 
   return (
-    <Sheet
-      isVisible
+    <FormSheet
+      form={form}
       title={strings.supplier.addToStore}
+      submitLabel={strings.supplier.addToStore}
       onClose={onClose}
-      footer={
-        <Button
-          label={strings.supplier.addToStore}
-          isLoading={form.isSubmitting}
-          isDisabled={isOffline}
-          onPress={form.submit}
-        />
-      }
     >
       <SupplierItemSummary item={item} />
       <TextField
@@ -51,9 +42,6 @@ export function AddSupplierItemSheet({
         autoFocus
         {...form.getTextFieldProps('stockText')}
       />
-      {form.submitError && !form.errors.stockText ? (
-        <Banner tone="danger" message={form.submitError} />
-      ) : null}
-    </Sheet>
+    </FormSheet>
   );
 }

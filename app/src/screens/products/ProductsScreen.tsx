@@ -19,7 +19,7 @@ export function ProductsScreen({ navigation }: TabScreenProps<'Products'>): Reac
   return (
     <Screen
       title={strings.title}
-      subtitle={onSaleCount === null ? undefined : strings.onSaleCount(onSaleCount)}
+      subtitle={onSaleCount === undefined ? undefined : strings.onSaleCount(onSaleCount)}
       actions={[
         {
           icon: 'add',
