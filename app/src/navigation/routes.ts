@@ -3,6 +3,8 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { OrderListFilter } from '../hooks/orders/orderQueries';
 
+export type { OrderListFilter };
+
 export type TabParams = {
   Home: undefined;
   Products: undefined;

@@ -5,15 +5,19 @@ import { FIXTURE_ADDRESS } from '../../../dev/fixtures/orderFixtures';
 import { insertStore } from '../../../dev/fixtures/storeFixtures';
 import { createTestShop } from '../../test/createTestShop';
 import { encryptJson } from '../core/encryption';
-import { MEMBER_EXPORT_PAGE_SIZE } from './exportMembers';
+import { exportMembers } from './exportMembers';
+
+const PAGE_SIZE = 2;
 
 type TestShop = Awaited<ReturnType<typeof createTestShop>>;
 
 async function exportCsv(shop: TestShop, cursor: string | null = null): Promise<string> {
-  const { csvText, nextCursor } = await shop.callAction(shop.owner, 'exportMembers', {
-    cursor,
-    language: 'en',
-  });
+  const { csvText, nextCursor } = await exportMembers(
+    shop.context,
+    { storeId: shop.store.id },
+    { cursor, language: 'en' },
+    PAGE_SIZE,
+  );
   return nextCursor === null ? csvText : csvText + (await exportCsv(shop, nextCursor));
 }
 
@@ -57,7 +61,7 @@ it('leaves a negative balance as a number', async () => {
 
 it('lists each member once across pages', async () => {
   const shop = await createTestShop();
-  const members = await insertMembers(shop.context, shop.store.id, MEMBER_EXPORT_PAGE_SIZE + 1);
+  const members = await insertMembers(shop.context, shop.store.id, 2 * PAGE_SIZE + 1);
 
   const names = (await exportRows(shop)).map((row) => row.Name);
 

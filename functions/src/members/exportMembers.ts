@@ -14,7 +14,8 @@ import { decryptMemberContact } from './getMemberContact';
 
 type Action = MemberActions['exportMembers'];
 
-export const MEMBER_EXPORT_PAGE_SIZE = 1000;
+/** About 1.5 MB of CSV, well within a callable response. */
+const DEFAULT_PAGE_SIZE = 10_000;
 
 const HEADERS: Record<Language, string[]> = {
   en: ['Name', 'Phone', 'Address', 'Joined', 'Paid orders', 'Total spent (KRW)', 'Points', 'Invite code'],
@@ -39,15 +40,17 @@ function buildRow(context: ServerContext, member: Member): (string | number | nu
 
 export async function exportMembers(
   context: ServerContext,
-  { storeId }: StaffCaller,
+  { storeId }: Pick<StaffCaller, 'storeId'>,
   { cursor, language }: Action['input'],
+  pageSize: number = DEFAULT_PAGE_SIZE,
 ): Promise<Action['output']> {
   const isFirstPage = cursor === null;
   const query = queryStoreDocuments(context, 'members', storeId)
     .orderBy(FieldPath.documentId())
-    .limit(MEMBER_EXPORT_PAGE_SIZE);
-  const members = await listDocuments(isFirstPage ? query : query.startAfter(cursor));
+    .limit(pageSize + 1);
+  const members = await listDocuments(isFirstPage ? query : query.startAt(cursor));
   const rows = members
+    .slice(0, pageSize)
     .filter((member) => member.erased_at === null)
     .map((member) => buildRow(context, member));
   const csvText = stringify(isFirstPage ? [HEADERS[language], ...rows] : rows, {
@@ -58,5 +61,5 @@ export async function exportMembers(
     // A negative balance starts with "-" but is not a formula.
     cast: { number: (value) => ({ value: String(value), escape_formulas: false }) },
   });
-  return { csvText, nextCursor: members[MEMBER_EXPORT_PAGE_SIZE - 1]?.id ?? null };
+  return { csvText, nextCursor: members[pageSize]?.id ?? null };
 }
