@@ -31,7 +31,7 @@ export const STATEMENT_LABELS: Record<Language, StatementLabels> = {
   ko: {
     heading: (revision) => (revision === 1 ? '방송 정산서' : `방송 정산서 (${revision}차)`),
     period: (start, end) => `${start} ~ ${end}`,
-    netSales: '순매출, 전액 판매자님 몫이에요',
+    netSales: '순매출, 모두 사장님 몫이에요',
     gross: (count) => `총매출 · ${formatInteger(count)}건`,
     cancelled: (count) => `취소 · ${formatInteger(count)}건`,
     commission: '판매 수수료',

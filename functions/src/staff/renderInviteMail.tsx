@@ -33,7 +33,7 @@ const MAIL_TEXTS: Record<Language, (storeName: string, fields: InviteMailFields)
   }),
   ko: (storeName, { inviterName, email, expiresAtMs }) => ({
     subject: `${storeName} 스태프로 초대합니다`,
-    introduction: `${inviterName} 님이 라이브 채팅, 상품, 주문 관리를 함께하자고 초대했어요.`,
+    introduction: `${inviterName} 님이 라이브 채팅, 상품, 주문 관리를 함께할 스태프로 초대했어요.`,
     steps: [
       '휴대폰에서 단골(Dangol) 앱을 열어 주세요.',
       `${email} 계정으로 Google 또는 Apple 로그인을 해 주세요.`,
@@ -41,7 +41,7 @@ const MAIL_TEXTS: Record<Language, (storeName: string, fields: InviteMailFields)
     ],
     codeIntroduction: '휴대폰 번호나 다른 계정으로 로그인한다면 앱에서 ‘초대 코드 입력’을 눌러 주세요.',
     codeValidity: `${formatSeoulDateTime(expiresAtMs)}까지 한 번만 사용할 수 있어요.`,
-    footer: '모르는 초대라면 이 메일을 무시하셔도 됩니다.',
+    footer: '모르는 초대라면 이 메일을 무시하셔도 돼요.',
   }),
 };
 

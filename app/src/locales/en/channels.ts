@@ -128,7 +128,7 @@ export const channels = {
     previewButton: 'Shop now',
     accountTitle: 'Your messenger account',
     accountDescription: (slug: string): string =>
-      `Your messaging provider issues both. Give them your store ID, ${slug}, so they can confirm these are yours.`,
+      `Your messaging provider issues both. Give them your store address, ${slug}, so they can confirm these are yours.`,
     senderId: 'Sender ID',
     senderIdHint: 'The search ID of your business channel.',
     receivingNumber: 'Receiving number',

@@ -1,14 +1,14 @@
 import type { ErrorMessages } from '../errorMessages';
 
 export const customDomain = {
-  title: 'Your own domain',
+  title: 'Custom domain',
   subtitle: 'An address customers remember',
   defaultAddress: 'Your Dangol address',
   defaultAddressNote: 'This address always works, with or without your own domain.',
   formTitle: 'Connect a domain',
   formDescription: 'Use a domain that you already own. Next you add two records where you bought it.',
   hostname: 'Domain',
-  hostnameHint: 'For example shop.mybrand.com',
+  hostnameHint: 'For example, shop.mybrand.com',
   next: 'Next',
   pending: 'Not verified yet',
   connected: 'Verified',

@@ -31,6 +31,7 @@ export const settings = {
     deleteTitle: 'Delete your account?',
     deleteMessage:
       "Your sign-in and any store access are deleted now, and this can't be undone. Orders you handled stay with the store.",
+    deleteConfirm: 'Delete',
     deleted: 'Your account was deleted',
   },
   branding: { title: 'Branding', subtitle: 'Name, logo, colour and nickname' },
@@ -41,9 +42,9 @@ export const settings = {
   },
   payment: {
     title: 'Payments',
-    subtitle: 'How buyers pay you',
-    noCommission: 'Buyers pay you directly. No commission.',
-    noMethod: "Buyers can't order until you turn on a way to pay.",
+    subtitle: 'How customers pay you',
+    noCommission: 'You are paid directly. No commission.',
+    noMethod: "Customers can't order until you turn on a way to pay.",
     bankTransfer: 'Bank transfer',
     bankTransferHint: 'Straight to your account',
     bankName: 'Bank',

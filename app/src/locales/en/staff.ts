@@ -35,8 +35,7 @@ export const staff = {
   keep: 'Keep',
   removal: {
     title: (name: string): string => `Remove ${name}?`,
-    message:
-      'They lose access right away. Scheduled broadcasts get new stream keys, so update your broadcasting software.',
+    message: 'They lose access right away. Scheduled broadcasts get new stream keys, so update your encoder.',
     confirm: 'Remove',
     done: 'Removed from your store',
   },

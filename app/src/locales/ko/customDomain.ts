@@ -2,7 +2,7 @@ import type { customDomain as english } from '../en/customDomain';
 
 export const customDomain: typeof english = {
   title: '내 도메인',
-  subtitle: '고객이 기억하는 우리 가게 주소',
+  subtitle: '고객이 기억하는 내 스토어 주소',
   defaultAddress: '기본 주소',
   defaultAddressNote: '도메인을 연결해도 이 주소는 계속 쓸 수 있어요.',
   formTitle: '도메인 연결',
@@ -20,7 +20,7 @@ export const customDomain: typeof english = {
   shareRecord: (type, field) => `${type} ${field} 공유`,
   providerNote: '호스트 뒤에 도메인을 자동으로 붙여 주는 구입처라면 앞부분만 입력해 주세요.',
   verify: '연결 확인',
-  verified: '도메인이 확인되었어요',
+  verified: '도메인이 확인됐어요',
   openStore: '내 스토어 열기',
   remove: '도메인 삭제',
   removeTitle: '도메인을 삭제할까요?',

@@ -67,7 +67,7 @@ export const en = {
     contentTitle: 'Clips and replays',
     contentEmpty: 'Clips and replays will appear here.',
     replay: 'Replay',
-    plays: (count: number) => `${formatInteger(count)} ${count === 1 ? 'play' : 'plays'}`,
+    plays: (count: number) => `${formatInteger(count)} ${count === 1 ? 'view' : 'views'}`,
     loyalTitle: 'Our regulars',
     loyalEmpty: 'Join the store and be its first regular.',
     orderCount: (count: number) => `${formatInteger(count)} ${count === 1 ? 'order' : 'orders'}`,

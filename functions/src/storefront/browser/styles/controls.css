@@ -57,7 +57,8 @@
   padding: 0 20px;
   border-radius: 12px;
   background: var(--brand);
-  box-shadow: var(--hairline);
+  /* Outlines a white or pale button, which would otherwise look disabled. */
+  box-shadow: inset 0 0 0 1px var(--brand-text);
   color: var(--on-brand);
   font-size: 1rem;
   font-weight: 700;
