@@ -55,6 +55,7 @@ export function BroadcastsScreen({ navigation }: TabScreenProps<'Broadcasts'>): 
         <Button
           label={common.returnToConsole}
           variant="accent"
+          icon="radio-outline"
           onPress={() => navigation.navigate('Console', { broadcastId: liveBroadcast.id })}
         />
       </HeroCard>

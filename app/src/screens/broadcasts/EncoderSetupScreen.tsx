@@ -100,6 +100,7 @@ export function EncoderSetupScreen(props: EncoderSetupProps): ReactElement {
           <Button
             label={common.returnToConsole}
             variant="accent"
+            icon="radio-outline"
             onPress={() => navigation.popTo('Console', route.params)}
           />
         )

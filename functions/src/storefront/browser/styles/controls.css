@@ -87,6 +87,7 @@
 }
 .button-light {
   background: var(--surface);
+  box-shadow: var(--hairline);
   color: var(--text);
 }
 .button-plain {
