@@ -6,6 +6,9 @@ export interface AlertText {
   body: string;
 }
 
+// An alert stores the platform's English name, and the Korean app writes it in Hangul.
+const KOREAN_PLATFORM_NAMES: Record<string, string> = { YouTube: '유튜브', Facebook: '페이스북' };
+
 // Kept in the domain because the push notification and the app's alert list show the same words.
 const ALERT_TEXTS: Record<Language, Record<AlertKind, (subject: string) => AlertText>> = {
   en: {
@@ -40,16 +43,16 @@ const ALERT_TEXTS: Record<Language, Record<AlertKind, (subject: string) => Alert
   },
   ko: {
     channel_error: (platform) => ({
-      title: `${platform} 연결을 확인해 주세요`,
-      body: `채널 메뉴에서 ${platform} 계정을 다시 연결해 주세요. 스토어는 정상 운영 중이에요.`,
+      title: `${KOREAN_PLATFORM_NAMES[platform] ?? platform} 연결을 확인해 주세요`,
+      body: '채널 메뉴에서 계정을 다시 연결해 주세요. 스토어는 정상 운영 중이에요.',
     }),
     broadcast_failed: (title) => ({
       title: '방송이 시작되지 않았어요',
-      body: `‘${title}’ 영상이 들어오지 않았어요. 일정을 다시 잡을 수 있어요.`,
+      body: `‘${title}’ 방송 영상이 들어오지 않았어요. 다시 예약할 수 있어요.`,
     }),
     broadcast_idle_ended: (title) => ({
       title: '방송이 자동 종료됐어요',
-      body: `‘${title}’ 영상이 10분 동안 끊겼어요. 정산서를 확인해 주세요.`,
+      body: `‘${title}’ 방송 영상이 10분 동안 끊겼어요. 정산서를 확인해 주세요.`,
     }),
     replay_failed: (title) => ({
       title: '다시보기를 저장하지 못했어요',

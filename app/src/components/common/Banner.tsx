@@ -64,6 +64,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
   },
   texts: { flex: 1, paddingVertical: 10 },
-  action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, maxWidth: '40%', justifyContent: 'center' },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '40%',
+    justifyContent: 'center',
+    marginLeft: spacing.xs,
+  },
   disabled: { opacity: 0.5 },
 });

@@ -19,6 +19,8 @@ interface ListRowProps {
   onPress?: () => void;
   isDestructive?: boolean;
   isDisabled?: boolean;
+  /** Truncates the title and the subtitle, for an e-mail address, which has no place to wrap. */
+  isSingleLine?: boolean;
   testID?: string;
 }
 
@@ -34,17 +36,22 @@ export function ListRow({
   onPress,
   isDestructive = false,
   isDisabled = false,
+  isSingleLine = false,
   testID,
 }: ListRowProps): ReactElement {
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} size={40} />)}
       <View style={styles.texts}>
-        <AppText variant="subtitle" color={isDestructive ? 'danger' : 'text'} numberOfLines={3}>
+        <AppText
+          variant="subtitle"
+          color={isDestructive ? 'danger' : 'text'}
+          numberOfLines={isSingleLine ? 1 : 3}
+        >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="secondary">
+          <AppText variant="caption" color="secondary" numberOfLines={isSingleLine ? 1 : undefined}>
             {subtitle}
           </AppText>
         ) : null}

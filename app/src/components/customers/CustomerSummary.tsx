@@ -68,8 +68,8 @@ function ContactRows({ member }: { member: Member }): ReactElement {
           <ListRow
             icon="location-outline"
             tone="violet"
-            title={detail.address}
-            subtitle={`(${address.postalCode}) ${formatAddressLines(address)}`}
+            title={`(${address.postalCode}) ${formatAddressLines(address)}`}
+            subtitle={detail.address}
           />
         )}
         <ListRow

@@ -73,14 +73,14 @@ export function ProductForm({ source }: { source: ProductFormSource }): ReactEle
             prefix="₩"
             keyboardType="number-pad"
             onBlur={formatPrice}
-            style={styles.price}
+            style={styles.amount}
             {...form.getTextFieldProps('priceText')}
           />
           {combinations.length === 0 && (
             <TextField
               label={strings.stock}
               keyboardType="number-pad"
-              style={styles.stock}
+              style={styles.amount}
               {...form.getTextFieldProps('stockText')}
             />
           )}
@@ -133,6 +133,5 @@ export function ProductForm({ source }: { source: ProductFormSource }): ReactEle
 
 const styles = StyleSheet.create({
   amounts: { flexDirection: 'row', gap: spacing.md },
-  price: { flex: 3 },
-  stock: { flex: 2 },
+  amount: { flex: 1 },
 });

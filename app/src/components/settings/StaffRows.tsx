@@ -28,6 +28,7 @@ export function MemberRow({ member, onRemove }: StaffRowProps): ReactElement {
       leading={<StaffAvatar member={member} />}
       title={member.display_name}
       subtitle={member.invited_email ?? undefined}
+      isSingleLine
       trailing={
         member.role === 'owner' ? (
           <Pill label={common.roles.owner} tone="primary" />
@@ -81,6 +82,7 @@ export function InviteRow({
       }
       title={email}
       subtitle={daysLeft > 0 ? staff.expiresIn(daysLeft) : staff.expired}
+      isSingleLine
       trailing={
         resendInvite.isPending ? (
           <ActivityIndicator color={colors.primary} aria-label={common.loading} style={styles.spinner} />

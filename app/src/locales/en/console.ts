@@ -3,12 +3,12 @@ import type { ErrorMessages } from '../errorMessages';
 
 export const liveConsole = {
   minimize: 'Minimise console',
-  streamStates: { waiting: 'Waiting', signal_lost: 'Signal lost', ended: 'Ended', failed: 'Not started' },
+  streamStates: { waiting: 'Waiting', signal_lost: 'Signal lost', ended: 'Ended', failed: 'Did not start' },
   end: {
     button: 'End broadcast',
     title: 'End this broadcast?',
     message:
-      "It stops on every channel and can't be restarted. Your settlement is e-mailed and the replay is saved.",
+      "It stops on every channel and can't be restarted. Your statement is e-mailed and the replay is saved.",
     totals: (orderCount: number, netSales: string): string =>
       `${netSales} from ${orderCount} ${orderCount === 1 ? 'order' : 'orders'}`,
     confirm: 'End now',

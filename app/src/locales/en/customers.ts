@@ -4,7 +4,7 @@ import type { ErrorMessages } from '../errorMessages';
 export const customers = {
   title: 'Customers',
   memberCount: (count: number): string =>
-    `${formatInteger(count)} ${count === 1 ? 'member' : 'members'}, all yours`,
+    `${formatInteger(count)} ${count === 1 ? 'customer' : 'customers'}, all yours`,
   searchPlaceholder: 'Name or phone',
   sorts: { newest: 'Newest', spent: 'Top spenders', points: 'Most points', name: 'Name' },
   paidOrderCount: (count: number): string => `${formatInteger(count)} ${count === 1 ? 'order' : 'orders'}`,
@@ -55,7 +55,7 @@ export const customers = {
     directions: { add: 'Give', deduct: 'Deduct' },
     amount: 'Points',
     note: 'Note (optional)',
-    notePlaceholder: 'For example, sorry for the late delivery',
+    notePlaceholder: 'e.g. Sorry for the late delivery',
     saved: (points: string): string => `The balance is now ${points}`,
     problems: {
       invalid_amount: `Enter a whole number from 1 to ${formatInteger(MAX_POINT_ADJUSTMENT)}.`,

@@ -88,7 +88,7 @@ export const orders = {
       paid: "Check that every payment has reached your account. This can't be undone.",
       confirmed: 'They move on to shipping and join the courier sheet.',
       shipped: "Shipped orders leave the courier sheet and can't be edited or cancelled.",
-      cancelled: 'Their stock goes back on sale. Any that were paid are marked "Refund due".',
+      cancelled: 'Their stock goes back on sale. Any that were paid are marked “Refund due”.',
     },
     confirmations: {
       paid: (count: number): string => `Mark ${countOrders(count)} paid`,
@@ -106,7 +106,7 @@ export const orders = {
     noneLeft: 'There are no orders left to change.',
     progress: (doneCount: number, totalCount: number): string =>
       `${formatInteger(doneCount)} of ${formatInteger(totalCount)} done`,
-    unchanged: (count: number): string => `${countOrders(count)} could not change`,
+    unchanged: (count: number): string => `${countOrders(count)} could not be changed`,
     retryRest: (count: number): string => `Retry ${countOrders(count)}`,
   },
   courierSheet: 'Courier sheet',
@@ -140,7 +140,7 @@ export const orders = {
     cancelTitle: (orderNumber: number): string => `Cancel order #${orderNumber}?`,
     cancelUnpaid: "Its stock goes back on sale. This can't be undone.",
     cancelPaid: (amount: string): string =>
-      `Its stock goes back on sale, and it stays marked "Refund due" until you return ${amount}.`,
+      `Its stock goes back on sale, and it stays marked “Refund due” until you return ${amount}.`,
     keepOrder: 'Keep order',
   },
   form: {

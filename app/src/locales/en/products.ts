@@ -31,7 +31,7 @@ export const products = {
   emptyMessage: 'A name, a price and stock are enough. Or pick a supplied brand and sell without sourcing.',
   browseSuppliedBrands: 'Browse supplied brands',
   noMatchTitle: 'No matching products',
-  noMatchMessage: 'Try another part of the name, or another status.',
+  noMatchMessage: 'Try another name or status.',
   showAll: 'Show all products',
   actionsFor: (name: string): string => `Actions for ${name}`,
   duplicate: 'Duplicate',

@@ -3,19 +3,19 @@ import type { customers as english } from '../en/customers';
 
 export const customers: typeof english = {
   title: '고객',
-  memberCount: (count) => `내 스토어 회원 ${formatInteger(count)}명`,
+  memberCount: (count) => `내 스토어 고객 ${formatInteger(count)}명`,
   searchPlaceholder: '이름 또는 전화번호',
   sorts: { newest: '최근 가입순', spent: '구매액순', points: '포인트순', name: '이름순' },
   paidOrderCount: (count) => `구매 ${formatInteger(count)}회`,
-  points: (points) => `${formatInteger(points)} P`,
+  points: (points) => `${formatInteger(points)}P`,
   exportCsv: 'CSV 내보내기',
   exporting: 'CSV 파일을 만드는 중',
   fileName: '고객',
   empty: {
     title: '아직 고객이 없어요',
-    message: '스토어에 가입한 고객이 여기에 모여요. 고객 명단은 온전히 대표님의 것이에요.',
+    message: '스토어에 가입한 고객이 여기에 모여요. 고객 명단은 온전히 사장님 것이에요.',
   },
-  planBroadcast: '방송 예약하기',
+  planBroadcast: '방송 만들기',
   noMatches: { title: '검색 결과가 없어요', message: '이름의 일부나 전화번호 뒤 네 자리로 찾아보세요.' },
   detail: {
     title: '고객',
@@ -28,9 +28,9 @@ export const customers: typeof english = {
     address: '최근 배송지',
     inviteCode: '초대 코드',
     shareInviteCode: '초대 코드 공유',
-    invitedBy: '초대한 고객',
+    invitedBy: '추천인',
     negativeBalance:
-      '이미 사용한 초대 포인트가 회수되었어요. 잔액이 0보다 많아질 때까지 포인트를 쓸 수 없어요.',
+      '이미 사용한 초대 포인트가 회수되었어요. 마이너스 잔액이 채워질 때까지 포인트를 쓸 수 없어요.',
     erasedOn: (date) => `${date}에 개인정보를 삭제했어요. 주문은 거래 기록으로 남아 있어요.`,
     ordersTab: '주문 내역',
     pointsTab: '포인트 내역',
@@ -40,7 +40,7 @@ export const customers: typeof english = {
       invite: '친구 초대 적립',
       redeem: '주문에 사용',
       adjust: '스토어에서 조정',
-      returned: '주문 취소로 반환',
+      returned: '주문 취소로 복구',
       reversed: '초대 적립 회수',
     },
   },
@@ -51,7 +51,7 @@ export const customers: typeof english = {
     amount: '포인트',
     note: '메모 (선택)',
     notePlaceholder: '예: 배송 지연 보상',
-    saved: (points) => `잔액이 ${points}가 되었어요`,
+    saved: (points) => `잔액이 ${points}로 바뀌었어요`,
     problems: {
       invalid_amount: `1부터 ${formatInteger(MAX_POINT_ADJUSTMENT)}까지의 숫자를 입력해 주세요.`,
       exceeds_balance: '고객의 잔액보다 많이 차감할 수 없어요.',

@@ -26,7 +26,7 @@ export const orders: typeof english = {
     paid: (orderNumber) => `#${orderNumber} 입금을 확인했어요`,
     confirmed: (orderNumber) => `#${orderNumber} 주문을 확정했어요`,
     shipped: (orderNumber) => `#${orderNumber} 발송 처리했어요`,
-    cancelled: (orderNumber) => `#${orderNumber} 주문을 취소하고 재고를 되돌렸어요`,
+    cancelled: (orderNumber) => `#${orderNumber} 주문을 취소하고 재고를 복구했어요`,
   },
   refundRecorded: (orderNumber) => `#${orderNumber} 환불 완료로 표시했어요`,
   empty: {
@@ -42,7 +42,7 @@ export const orders: typeof english = {
     overdue: { title: '기한이 지난 주문이 없어요', message: '입금 대기 주문이 모두 기한 안에 있어요.' },
     refund_due: { title: '환불할 주문이 없어요', message: '고객에게 돌려드릴 금액이 없어요.' },
   },
-  planBroadcast: '방송 예약하기',
+  planBroadcast: '방송 만들기',
   showAll: '전체 주문 보기',
   noMatches: { title: '검색 결과가 없어요', message: '주문번호, 이름, 전화번호 뒤 네 자리로 찾아보세요.' },
   selection: {
@@ -75,7 +75,7 @@ export const orders: typeof english = {
       paid: '모든 금액이 계좌에 들어왔는지 확인해 주세요. 되돌릴 수 없어요.',
       confirmed: '발송 단계로 넘어가고 택배 엑셀에 포함돼요.',
       shipped: '발송 처리한 주문은 택배 엑셀에서 빠지고, 주소 수정이나 취소를 할 수 없어요.',
-      cancelled: "재고가 다시 판매돼요. 결제된 주문은 '환불 필요'로 표시돼요.",
+      cancelled: '재고가 복구돼요. 결제된 주문은 ‘환불 필요’로 표시돼요.',
     },
     confirmations: {
       paid: (count) => `${countOrders(count)} 입금 확인`,
@@ -103,7 +103,7 @@ export const orders: typeof english = {
     title: '주문',
     steps: { pending: '주문', paid: '결제', confirmed: '확정', shipped: '발송' },
     payBy: (time) => `입금 기한: ${time}`,
-    overdueSince: (time) => `입금 기한(${time})이 지났어요. 주문을 취소하면 재고가 다시 판매돼요.`,
+    overdueSince: (time) => `입금 기한(${time})이 지났어요. 주문을 취소하면 재고가 복구돼요.`,
     refundOwed: (amount) => `고객에게 ${amount}을 돌려드린 뒤 환불 완료로 처리해 주세요.`,
     cancelledNote: '취소된 주문이에요. 재고는 복구되었어요.',
     items: '주문 상품',
@@ -123,8 +123,8 @@ export const orders: typeof english = {
     history: '처리 내역',
     actors: { buyer: '고객', staff: '스태프', payment_webhook: '결제 서비스' },
     cancelTitle: (orderNumber) => `#${orderNumber} 주문을 취소할까요?`,
-    cancelUnpaid: '재고가 다시 판매돼요. 되돌릴 수 없어요.',
-    cancelPaid: (amount) => `재고가 다시 판매되고, ${amount}을 환불할 때까지 '환불 필요'로 표시돼요.`,
+    cancelUnpaid: '재고가 복구돼요. 되돌릴 수 없어요.',
+    cancelPaid: (amount) => `재고가 복구되고, ${amount}을 환불할 때까지 ‘환불 필요’로 표시돼요.`,
     keepOrder: '주문 유지',
   },
   form: {
@@ -136,8 +136,8 @@ export const orders: typeof english = {
     trackingNumber: '운송장 번호',
     trackingHint: '고객의 주문 페이지에 표시돼요. 비워 두면 삭제돼요.',
     problems: {
-      required: '내용을 입력해 주세요.',
-      too_long: '너무 길어요.',
+      required: '필수 입력 항목이에요.',
+      too_long: '너무 길어요. 조금 줄여 주세요.',
       invalid_postal_code: '우편번호 다섯 자리를 입력해 주세요.',
       invalid_tracking_number: '영문과 숫자 6~30자로 입력해 주세요.',
     },

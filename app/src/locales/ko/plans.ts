@@ -2,7 +2,7 @@ import type { plans as english } from '../en/plans';
 
 export const plans: typeof english = {
   title: '요금제',
-  subtitle: '판매 수수료 없이, 시청자 수만큼만',
+  subtitle: '판매 수수료 없이, 월 이용료만',
   currentPlan: '현재 요금제',
   tierNames: { trial: '무료 체험', basic: '베이직', pro: '프로', max: '맥스' },
   billingStates: {
@@ -33,12 +33,12 @@ export const plans: typeof english = {
   pricesFailed: '가격을 불러오지 못했어요',
   continueWith: (tierName) => `${tierName} 요금제 결제하기`,
   planStarted: (tierName) => `${tierName} 요금제가 시작됐어요`,
-  stopRenewal: '자동 결제 해지',
+  stopRenewal: '정기 결제 해지',
   keepPlan: '계속 이용',
-  stopRenewalTitle: '자동 결제를 해지할까요?',
+  stopRenewalTitle: '정기 결제를 해지할까요?',
   stopRenewalMessage: (date) =>
     `${date}까지 방송할 수 있어요. 그 뒤에는 방송만 중지되고 상품과 주문은 그대로 남아요.`,
-  renewalStopped: '자동 결제를 해지했어요',
+  renewalStopped: '정기 결제를 해지했어요',
   errors: {
     store_deletion_requested: '설정에서 스토어 삭제 요청을 먼저 취소해 주세요.',
   },

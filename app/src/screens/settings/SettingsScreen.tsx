@@ -25,6 +25,7 @@ export function SettingsScreen(): ReactElement {
           leading={<StaffAvatar member={member} />}
           title={member.display_name}
           subtitle={email ?? settings.account.signedInAs(null)}
+          isSingleLine
           trailing={<Pill label={common.roles[member.role]} tone="primary" />}
         />
         <ListRow

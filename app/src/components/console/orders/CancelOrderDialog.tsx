@@ -30,7 +30,7 @@ export function CancelOrderDialog({
       isDestructive
       title={orders.cancelTitle(order.number)}
       message={
-        isPaymentReceived(order.state)
+        isPaymentReceived(order.state) && order.total_krw > 0
           ? orders.cancelPaid(order.member_name, formatWon(order.total_krw))
           : orders.cancelUnpaid(order.member_name)
       }
