@@ -52,14 +52,6 @@ export function getChatMuteId(storeId: string, memberId: string): string {
   return `${storeId}_${memberId}`;
 }
 
-export function compareChatMessages(
-  first: Pick<ChatMessage, 'order_key'>,
-  second: Pick<ChatMessage, 'order_key'>,
-): number {
-  if (first.order_key === second.order_key) return 0;
-  return first.order_key < second.order_key ? -1 : 1;
-}
-
 /** Returns why `body` cannot be sent, or null when it can. */
 export function validateChatBody(body: string): 'chat_message_empty' | 'chat_message_too_long' | null {
   if (normalizeText(body) === '') return 'chat_message_empty';

@@ -24,8 +24,8 @@ function useStreamBanner(broadcastId: string): ReactElement | null {
   const { notices } = useStrings().console;
   const { streamState, status, nowMs } = useBroadcastHealth();
 
+  // Before the start these actions replace the screen, because they lead to a console of their own.
   if (streamState === 'waiting') {
-    // Replaced and not pushed, because the encoder setup of a scheduled broadcast turns into a console.
     const onPress = (): void => navigation.dispatch(StackActions.replace('EncoderSetup', { broadcastId }));
     return (
       <Banner
@@ -36,7 +36,7 @@ function useStreamBanner(broadcastId: string): ReactElement | null {
     );
   }
   if (streamState === 'failed') {
-    const onPress = (): void => navigation.navigate('BroadcastForm', { broadcastId });
+    const onPress = (): void => navigation.dispatch(StackActions.replace('BroadcastForm', { broadcastId }));
     return <Banner tone="danger" message={notices.failed} action={{ label: notices.reschedule, onPress }} />;
   }
   if (streamState !== 'signal_lost' || !status) return null;
