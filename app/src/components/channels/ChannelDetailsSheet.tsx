@@ -111,7 +111,29 @@ export function ChannelDetailsSheet({
   );
 
   return (
-    <Sheet isVisible title={name} onClose={onClose} footer={isOwner && ownerButtons}>
+    <Sheet
+      isVisible
+      title={name}
+      onClose={onClose}
+      overlay={
+        <ConfirmDialog
+          isVisible={isConfirming}
+          icon="unlink-outline"
+          title={strings.details.disconnectTitle(name)}
+          message={
+            kind === 'messenger' ? strings.details.disconnectMessenger : strings.details.disconnectVideo(name)
+          }
+          confirmLabel={strings.disconnect}
+          isDestructive
+          isLoading={disconnection.isPending}
+          isConfirmDisabled={isOffline}
+          error={disconnection.errorMessage}
+          onConfirm={() => void disconnect()}
+          onCancel={cancelDisconnection}
+        />
+      }
+      footer={isOwner && ownerButtons}
+    >
       <ChannelHeading
         kind={kind}
         title={channel.account_name ?? name}
@@ -123,21 +145,6 @@ export function ChannelDetailsSheet({
       />
       <Divider />
       <ChannelFeatures channel={channel} />
-      <ConfirmDialog
-        isVisible={isConfirming}
-        icon="unlink-outline"
-        title={strings.details.disconnectTitle(name)}
-        message={
-          kind === 'messenger' ? strings.details.disconnectMessenger : strings.details.disconnectVideo(name)
-        }
-        confirmLabel={strings.disconnect}
-        isDestructive
-        isLoading={disconnection.isPending}
-        isConfirmDisabled={isOffline}
-        error={disconnection.errorMessage}
-        onConfirm={() => void disconnect()}
-        onCancel={cancelDisconnection}
-      />
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, lightTheme, radius, spacing } from '../../constants';
 import { useStrings } from '../../hooks/useStrings';
 import { AppText } from './AppText';
@@ -8,6 +8,7 @@ import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
+import { ModalLayer } from './ModalLayer';
 import { ThemeProvider } from './ThemeProvider';
 
 interface ConfirmDialogProps {
@@ -45,14 +46,7 @@ export function ConfirmDialog({
   const strings = useStrings();
   if (!isVisible) return null;
   return (
-    <Modal
-      transparent
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={() => !isLoading && onCancel()}
-      aria-label={title}
-    >
+    <ModalLayer isVisible label={title} onRequestClose={() => !isLoading && onCancel()}>
       <ThemeProvider name="light">
         <KeyboardAvoidingArea style={styles.backdrop}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
@@ -94,7 +88,7 @@ export function ConfirmDialog({
           </ScrollView>
         </KeyboardAvoidingArea>
       </ThemeProvider>
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -20,13 +20,15 @@ export function FormSheet({ form, title, onClose, submitLabel, children }: FormS
       title={title}
       onClose={() => (form.isDirty ? setIsDiscardPromptVisible(true) : onClose())}
       footer={<FormSubmitBar form={form} label={submitLabel} />}
+      overlay={
+        <DiscardDialog
+          isVisible={isDiscardPromptVisible}
+          onConfirm={onClose}
+          onCancel={() => setIsDiscardPromptVisible(false)}
+        />
+      }
     >
       {children}
-      <DiscardDialog
-        isVisible={isDiscardPromptVisible}
-        onConfirm={onClose}
-        onCancel={() => setIsDiscardPromptVisible(false)}
-      />
     </Sheet>
   );
 }

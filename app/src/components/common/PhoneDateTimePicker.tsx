@@ -45,7 +45,7 @@ function IosDateTimePicker({
 function AndroidDateTimePicker({ valueMs, minimumMs, onConfirm, onCancel }: DateTimePickerProps): null {
   // Opened once, imperatively: the declarative picker resets the seller's selection on every render.
   const openDialogs = useEffectEvent(() => {
-    const sharedOptions = { timeZoneName: TIME_ZONE, onDismiss: onCancel };
+    const sharedOptions = { timeZoneName: TIME_ZONE, onDismiss: onCancel, onError: onCancel };
     DateTimePickerAndroid.open({
       ...sharedOptions,
       mode: 'date',

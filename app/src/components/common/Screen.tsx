@@ -1,9 +1,10 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { lightTheme, spacing } from '../../constants';
 import { useBottomInset } from '../../hooks/useKeyboard';
 import { useIsTabScreen } from '../../navigation/useIsTabScreen';
 import { ConnectionBar } from './ConnectionBar';
+import { FormScrollView } from './FormScrollView';
 import { Header, type HeaderProps } from './Header';
 import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
 
@@ -45,12 +46,9 @@ export function Screen({
       {toolbar}
       <BottomPaddingContext value={paddingBottom}>
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.scrollContent, { paddingBottom }]}
-          >
+          <FormScrollView contentContainerStyle={[styles.scrollContent, { paddingBottom }]}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={styles.fixedContent}>{children}</View>
         )}

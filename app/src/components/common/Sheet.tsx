@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, spacing } from '../../constants';
 import { useBottomInset } from '../../hooks/useKeyboard';
@@ -8,6 +8,7 @@ import { useStrings } from '../../hooks/useStrings';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
+import { ModalLayer } from './ModalLayer';
 import { ThemeProvider, useTheme, type ThemeName } from './ThemeProvider';
 import { ModalToastHost } from './Toast';
 import { useSwipeToDismiss } from './useSwipeToDismiss';
@@ -26,20 +27,19 @@ interface SheetProps {
   /** Keeps a fixed height, so that the sheet does not resize while a list in it is filtered. */
   isTall?: boolean;
   theme?: ThemeName;
+  /** The sheets and dialogs that open above this one and can close together with it. */
+  overlay?: ReactNode;
 }
 
-/** A bottom sheet. iOS presents one modal per parent, so render a dialog that opens over it among its children. */
-export function Sheet({ isVisible, theme = 'light', ...panelProps }: SheetProps): ReactElement {
+/** A bottom sheet. iOS cannot present a sibling modal above it, so pass one as `overlay`. */
+export function Sheet({ isVisible, theme = 'light', overlay, ...panelProps }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      visible={isVisible}
-      transparent
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
+    <ModalLayer
+      isVisible={isVisible}
+      label={panelProps.title}
       onRequestClose={panelProps.onClose}
-      aria-label={panelProps.title}
+      overlay={overlay}
     >
       <KeyboardAvoidingArea style={[styles.backdrop, { paddingTop: insets.top + spacing.lg }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={panelProps.onClose} style={StyleSheet.absoluteFill} />
@@ -48,7 +48,7 @@ export function Sheet({ isVisible, theme = 'light', ...panelProps }: SheetProps)
         </ThemeProvider>
       </KeyboardAvoidingArea>
       {isVisible && <ModalToastHost />}
-    </Modal>
+    </ModalLayer>
   );
 }
 
@@ -60,7 +60,7 @@ function SheetPanel({
   footer,
   isScrollable = true,
   isTall = false,
-}: Omit<SheetProps, 'isVisible' | 'theme'>): ReactElement {
+}: Omit<SheetProps, 'isVisible' | 'theme' | 'overlay'>): ReactElement {
   const theme = useTheme();
   const strings = useStrings();
   const bottomInset = useBottomInset();

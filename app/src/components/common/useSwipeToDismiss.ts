@@ -14,6 +14,8 @@ export function useSwipeToDismiss(
       Animated.timing(translateY, { toValue: 0, duration: 150, useNativeDriver: true }).start();
     }
     return PanResponder.create({
+      // A native Modal claims every unclaimed touch at its start, and its descendants are then not asked on a move.
+      onStartShouldSetPanResponder: () => true,
       onMoveShouldSetPanResponder: (_event, gesture) => gesture.dy > SWIPE_START_DISTANCE,
       onPanResponderMove: (_event, gesture) => translateY.setValue(Math.max(0, gesture.dy)),
       onPanResponderRelease: (_event, gesture) => {

@@ -1,16 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { SetupSkeleton } from '../../components/auth/SetupSkeleton';
 import { StoreSetupForm } from '../../components/auth/StoreSetupForm';
-import { AppText, QueryFallback, Screen, Sheet, type HeaderProps } from '../../components/common';
-import { AccountGroup } from '../../components/settings/AccountGroup';
+import { QueryFallback, Screen, type HeaderProps } from '../../components/common';
+import { AccountSheet } from '../../components/settings/AccountGroup';
 import { useSellerQuery } from '../../hooks/useSellerQuery';
-import { useSessionUser } from '../../hooks/useSession';
 import { useStrings } from '../../hooks/useStrings';
 
 /** Offers the form only after the server has found no invite, so that invited staff never create a store by mistake. */
 export function StoreSetupScreen(): ReactElement {
   const { storeSetup, settings } = useStrings();
-  const email = useSessionUser()?.email;
   const inviteMatch = useSellerQuery('acceptEmailInvite', {});
   const [isAccountSheetVisible, setIsAccountSheetVisible] = useState(false);
   // Latched, so that a later check that fails on a weak connection does not discard what was typed.
@@ -33,14 +31,7 @@ export function StoreSetupScreen(): ReactElement {
           />
         </Screen>
       )}
-      <Sheet
-        isVisible={isAccountSheetVisible}
-        title={settings.account.title}
-        onClose={() => setIsAccountSheetVisible(false)}
-      >
-        <AppText color="secondary">{settings.account.signedInAs(email ?? null)}</AppText>
-        <AccountGroup />
-      </Sheet>
+      <AccountSheet isVisible={isAccountSheetVisible} onClose={() => setIsAccountSheetVisible(false)} />
     </>
   );
 }

@@ -5,6 +5,7 @@ import * as Sharing from 'expo-sharing';
 import * as WebBrowser from 'expo-web-browser';
 import { Share } from 'react-native';
 import { PhoneDateTimePicker } from '../../components/common/PhoneDateTimePicker';
+import { waitForModalDismissal } from '../../lib/openModals';
 import type { DeviceServices, SharedFile } from './deviceServices';
 import { pickMedia } from './pickMedia';
 
@@ -32,6 +33,7 @@ export function createPhoneServices(): DeviceServices {
   return {
     getLaunchUrl: Linking.getLinkingURL,
     async openAuthSession(url, returnUrl) {
+      await waitForModalDismissal();
       const result = await WebBrowser.openAuthSessionAsync(url, returnUrl);
       return result.type === 'success' ? result.url : null;
     },

@@ -26,6 +26,8 @@ export async function pickMedia({ source, mediaType, maxCount }: PickMediaReques
     orderedSelection: true,
     // Converts HEIC, which buyers' browsers may not show, to JPEG.
     preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
+    // The default preset ignores that mode and copies the iPhone's original HEVC video.
+    videoExportPreset: ImagePicker.VideoExportPreset.H264_1920x1080,
   };
   const result = await (isCamera
     ? ImagePicker.launchCameraAsync(options)
