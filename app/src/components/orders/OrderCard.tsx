@@ -112,6 +112,6 @@ const styles = StyleSheet.create({
   body: { gap: 10 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   itemRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  flexible: { flex: 1 },
+  flexible: { flex: 1, minWidth: 0 },
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

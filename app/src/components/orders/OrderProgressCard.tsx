@@ -42,6 +42,7 @@ function OrderStepper({ order }: { order: Order }): ReactElement {
               weight={index === currentIndex ? 'semibold' : 'regular'}
               color={isReached ? 'text' : 'secondary'}
               numberOfLines={1}
+              adjustsFontSizeToFit
             >
               {steps[state]}
             </AppText>

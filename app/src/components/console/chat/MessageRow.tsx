@@ -49,7 +49,7 @@ export const MessageRow = memo(function MessageRow({ message, isMuted }: Message
           </AppText>
         )}
         {notes.length > 0 && (
-          <AppText variant="pill" weight="medium" color="secondary" numberOfLines={1}>
+          <AppText variant="pill" weight="medium" color="secondary" numberOfLines={1} style={styles.notes}>
             {notes.join(' · ')}
           </AppText>
         )}
@@ -75,7 +75,9 @@ const styles = StyleSheet.create({
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: 6, overflow: 'hidden' },
   author: { flexShrink: 1 },
+  notes: { flex: 1 },
   regular: {
+    flexShrink: 0,
     overflow: 'hidden',
     paddingHorizontal: 7,
     borderRadius: spacing.sm,

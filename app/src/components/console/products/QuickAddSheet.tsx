@@ -48,13 +48,13 @@ export function QuickAddSheet({ onCreated, onClose }: QuickAddSheetProps): React
           label={products.price}
           prefix="₩"
           inputMode="numeric"
-          style={styles.price}
+          style={styles.amount}
           {...form.getTextFieldProps('priceText')}
         />
         <TextField
           label={products.stock}
           inputMode="numeric"
-          style={styles.stock}
+          style={styles.amount}
           {...form.getTextFieldProps('stockText')}
         />
       </View>
@@ -74,6 +74,5 @@ export function QuickAddSheet({ onCreated, onClose }: QuickAddSheetProps): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  price: { flex: 3 },
-  stock: { flex: 2 },
+  amount: { flex: 1 },
 });
