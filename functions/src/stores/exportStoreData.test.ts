@@ -121,3 +121,14 @@ it('counts in its summary as many records as it exports', async () => {
     totalRecordCount: pages[0]?.recordCount,
   });
 });
+
+it("keeps the date of each day's sales", async () => {
+  const server = await createTestServer();
+  const { owner, store } = await insertStore(server.context);
+  server.clock.setNowMs(Date.parse('2027-01-09T15:30Z'));
+  await placeFixtureOrder(server.context, await insertProduct(server.context, store.id));
+
+  const { data } = await exportAllPages(server, owner);
+
+  expect(data.daily_sales).toMatchObject([{ date_key: '2027-01-10' }]);
+});

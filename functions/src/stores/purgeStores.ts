@@ -1,4 +1,4 @@
-import { DELETION_GRACE_PERIOD_MS, getPurgeTimeMs, MINUTE_MS, type Store } from '@dangol/domain';
+import { DAY_MS, DELETION_GRACE_PERIOD_MS, getPurgeTimeMs, MINUTE_MS, type Store } from '@dangol/domain';
 import type { CollectionReference } from 'firebase-admin/firestore';
 import { deleteAuthUser } from '../auth/deleteAccount';
 import { revokeStoreTokens } from '../channels/revokeStoreTokens';
@@ -11,6 +11,7 @@ const MAX_STORES_PER_RUN = 20;
 const DELETION_PAGE_SIZE = 500;
 /** A run yields to the next one, a minute later, instead of overlapping it. */
 const MAX_RUN_DURATION_MS = 0.75 * MINUTE_MS;
+const REVOCATION_TIMEOUT_MS = DAY_MS;
 /** A resumed purge finds its remaining work through these, so they are deleted last. */
 const FINAL_COLLECTION_NAMES = ['staff_members', 'store_slugs', 'stores'];
 
@@ -50,11 +51,33 @@ async function deleteStoreDocuments(
   while (context.clock.getNowMs() < deadlineMs) {
     const page = await query.get();
     if (page.empty) return true;
-    const batch = context.firestore.batch();
-    page.docs.forEach((document) => batch.delete(document.ref));
-    await batch.commit();
+    // Not a batch: deleted index entries count toward a commit's 10 MiB limit, which a page of products exceeds.
+    await Promise.all(page.docs.map((document) => document.ref.delete()));
   }
   return false;
+}
+
+/** Listing the collections means that one added later needs no change here. Returns false after `deadlineMs`. */
+async function deleteFromAllCollections(
+  context: ServerContext,
+  storeId: string,
+  deadlineMs: number,
+): Promise<boolean> {
+  for (const collection of await context.firestore.listCollections()) {
+    if (FINAL_COLLECTION_NAMES.includes(collection.id)) continue;
+    if (!(await deleteStoreDocuments(context, collection, storeId, deadlineMs))) return false;
+  }
+  return true;
+}
+
+/**
+ * After REVOCATION_TIMEOUT_MS, returns a context without providers, in which tokens are deleted unrevoked.
+ * A provider that always fails would otherwise block this purge and occupy one of MAX_STORES_PER_RUN.
+ */
+function getRevocationContext(context: ServerContext, store: Store): ServerContext {
+  const nowMs = context.clock.getNowMs();
+  const hasTimedOut = nowMs - (store.purge_started_at ?? nowMs) >= REVOCATION_TIMEOUT_MS;
+  return hasTimedOut ? { ...context, socialPlatforms: {}, identityProviders: {} } : context;
 }
 
 async function deleteStaffAccounts(context: ServerContext, storeId: string): Promise<void> {
@@ -79,14 +102,13 @@ function deleteStoreAndSlug(context: ServerContext, storeId: string): Promise<vo
 /** Every step is idempotent, so the next run resumes after a failure or the deadline. */
 async function purgeStore(context: ServerContext, store: Store, deadlineMs: number): Promise<void> {
   if (!(await startPurge(context, store.id))) return;
-  await revokeStoreTokens(context, store.id);
-  // Listing the collections means that one added later needs no change here.
-  for (const collection of await context.firestore.listCollections()) {
-    if (FINAL_COLLECTION_NAMES.includes(collection.id)) continue;
-    if (!(await deleteStoreDocuments(context, collection, store.id, deadlineMs))) return;
-  }
+  const revocationContext = getRevocationContext(context, store);
+  await revokeStoreTokens(revocationContext, store.id);
+  if (!(await deleteFromAllCollections(context, store.id, deadlineMs))) return;
   await context.mediaStore.removeAll(store.id);
-  await deleteStaffAccounts(context, store.id);
+  await deleteStaffAccounts(revocationContext, store.id);
+  // A concurrent job or webhook may have written to a collection that the first pass had already emptied.
+  if (!(await deleteFromAllCollections(context, store.id, deadlineMs))) return;
   await deleteStoreAndSlug(context, store.id);
 }
 

@@ -199,6 +199,42 @@ describe('the purge', () => {
     expect(await listDocumentsMentioning(server, server.store.id)).toEqual([]);
   });
 
+  it('waits for a platform that fails to revoke a token', async () => {
+    const server = await createServerWithDueStore();
+    await connectFixtureChannels(server.context, server.fakes.social, server.store.id, ['video_a']);
+    const revokeTokens = vi.spyOn(server.context.socialPlatforms.video_a!, 'revokeTokens');
+    revokeTokens.mockRejectedValueOnce(new Error('Injected platform fault'));
+    await purgeDueStores(server.context);
+
+    await purgeDueStores(server.context);
+
+    expect(revokeTokens).toHaveBeenCalledTimes(2);
+  });
+
+  it('finishes when a revocation still fails after a day', async () => {
+    const server = await createServerWithDueStore();
+    await connectFixtureChannels(server.context, server.fakes.social, server.store.id, ['video_a']);
+    const revokeTokens = vi.spyOn(server.context.socialPlatforms.video_a!, 'revokeTokens');
+    revokeTokens.mockRejectedValue(new Error('Injected platform fault'));
+    await purgeDueStores(server.context);
+    server.clock.advance(DAY_MS);
+
+    await purgeDueStores(server.context);
+
+    expect(await listDocumentsMentioning(server, server.store.id)).toEqual([]);
+  });
+
+  it('deletes a document that is written while it runs', async () => {
+    const server = await createServerWithDueStore();
+    vi.spyOn(server.context.mediaStore, 'removeAll').mockImplementationOnce(async (storeId) => {
+      await server.context.firestore.collection('outbox').add({ store_id: storeId });
+    });
+
+    await purgeDueStores(server.context);
+
+    expect(await listDocumentsMentioning(server, server.store.id)).toEqual([]);
+  });
+
   it('resumes after it runs out of time', async () => {
     const server = await createServerWithDueStore();
     const getNowMs = vi.spyOn(server.clock, 'getNowMs').mockImplementation(() => server.clock.advance(5000));
