@@ -112,6 +112,20 @@ it('restarts from recent history when YouTube refuses the page token', async () 
   expect(await listBodies()).toEqual(['before', 'after']);
 });
 
+it('stores a long backlog in order, in commits of at most 500 messages', async () => {
+  const { startRelay, runStep, listBodies, context } = await createSimulcastTest();
+  const youtube = await startRelay('video_a');
+  youtube.maxPageSize = 2000;
+  const bodies = Array.from({ length: 501 }, (_, index) => `message ${index}`);
+  for (const body of bodies) youtube.postComment({ authorName: 'Sora', body });
+
+  await runStep('video_a');
+
+  const { docs } = await getCollection(context, 'chat_messages').get();
+  expect(new Set(docs.map(({ createTime }) => createTime.valueOf())).size).toBe(2);
+  expect(await listBodies()).toEqual(bodies);
+});
+
 it('waits for the polling interval that YouTube states', async () => {
   const { startRelay, runStep } = await createSimulcastTest();
   (await startRelay('video_a')).pollIntervalMs = 7000;

@@ -2,7 +2,7 @@ import { SECOND_MS, type ChatRelayLease, type RemoteBroadcast } from '@dangol/do
 import * as logger from 'firebase-functions/logger';
 import { PlatformError } from '../adapters/social/platformError';
 import { callPlatform } from '../channels/credentials';
-import { appendChatMessagesInTransaction } from '../chat/appendChatMessages';
+import { appendChatMessages, appendChatMessagesInTransaction } from '../chat/appendChatMessages';
 import type { ServerContext } from '../core/serverContext';
 import { dropReplyEchoes } from './dropReplyEchoes';
 import { commitRelayChanges, LEASE_DURATION_MS, type RelayState } from './relayLease';
@@ -10,6 +10,8 @@ import { getRetryDelayMs } from './retryDelay';
 import { startRemoteBroadcast } from './startRemoteBroadcast';
 
 const VIEWER_COUNT_INTERVAL_MS = 30 * SECOND_MS;
+/** With their index entries, the 2,000 messages of a YouTube backlog can exceed a commit's 10 MiB limit. */
+const MAX_MESSAGES_PER_COMMIT = 500;
 /** A longer wait is left to the scheduled job, so that no invocation idles through it. */
 export const MAX_INVOCATION_WAIT_MS = 30 * SECOND_MS;
 
@@ -66,7 +68,10 @@ async function pollChat(
     body,
     sentAtMs,
   }));
-  // The cursor commits with its messages, so a crash at any point loses none and repeats none.
+  while (incomingMessages.length > MAX_MESSAGES_PER_COMMIT) {
+    await appendChatMessages(context, relay.store_id, incomingMessages.splice(0, MAX_MESSAGES_PER_COMMIT));
+  }
+  // The cursor commits with the last messages, and a stored message is skipped, so a crash loses and repeats none.
   const nextState = await commitRelayChanges(
     context,
     state,
