@@ -1,5 +1,6 @@
 import { billingJobs } from './billing/scheduledJobs';
 import { broadcastJobs } from './broadcasts/scheduledJobs';
+import { refreshAccountNames } from './channels/refreshAccountNames';
 import { relayJobs } from './relay/scheduledJobs';
 import { storeJobs } from './stores/scheduledJobs';
 import { deleteExpiredDocuments } from './core/deleteExpiredDocuments';
@@ -12,6 +13,7 @@ export const SCHEDULED_JOBS: readonly ScheduledJob[] = [
   ...broadcastJobs,
   ...relayJobs,
   ...storeJobs,
+  refreshAccountNames,
   deliverDueOutboxMessages,
   deleteExpiredDocuments,
 ];

@@ -1,4 +1,4 @@
-import type { StoreDocument } from '../common';
+import { DAY_MS, type StoreDocument } from '../common';
 
 export type VideoChannelKind = 'video_a' | 'video_b' | 'video_c';
 export type ChannelKind = 'store' | VideoChannelKind | 'messenger';
@@ -14,6 +14,9 @@ export type ConnectableChannelKind = (typeof CONNECTABLE_CHANNEL_KINDS)[number];
 export const CHANNEL_FAULTS = ['token_expired', 'permission_missing', 'account_ineligible'] as const;
 export type ChannelFault = (typeof CHANNEL_FAULTS)[number];
 
+/** YouTube's developer policies require stored API data to be refreshed or deleted within 30 days. */
+export const ACCOUNT_NAME_REFRESH_INTERVAL_MS = 28 * DAY_MS;
+
 export const PLATFORM_NAMES: Record<VideoChannelKind, string> = {
   video_a: 'YouTube',
   video_b: 'Facebook',
@@ -24,6 +27,8 @@ export interface Channel extends StoreDocument {
   kind: ChannelKind;
   external_id: string | null;
   account_name: string | null;
+  /** When `account_name` is read from the platform again. Only on a YouTube channel that has tokens. */
+  account_name_due_at?: number;
   /** The messenger's number that viewers text, as digits. Absent on other kinds. */
   receiving_number?: string;
   status: 'connected' | 'error' | 'disconnected';

@@ -1,4 +1,9 @@
-import { getChannelId, type Channel, type ConnectableChannelKind } from '@dangol/domain';
+import {
+  ACCOUNT_NAME_REFRESH_INTERVAL_MS,
+  getChannelId,
+  type Channel,
+  type ConnectableChannelKind,
+} from '@dangol/domain';
 import { setDocument, type DocumentWriter } from '../core/documents';
 import type { ServerContext } from '../core/serverContext';
 
@@ -12,6 +17,7 @@ export function saveChannel(
   kind: ConnectableChannelKind,
   account: ChannelAccount | null,
 ): void {
+  const nowMs = context.clock.getNowMs();
   setDocument(context, writer, 'channels', {
     id: getChannelId(storeId, kind),
     store_id: storeId,
@@ -19,8 +25,9 @@ export function saveChannel(
     external_id: null,
     account_name: null,
     ...account,
+    ...(account && kind === 'video_a' && { account_name_due_at: nowMs + ACCOUNT_NAME_REFRESH_INTERVAL_MS }),
     status: account ? 'connected' : 'disconnected',
     last_error: null,
-    updated_at: context.clock.getNowMs(),
+    updated_at: nowMs,
   });
 }

@@ -50,6 +50,8 @@ export interface PlatformAuthorization {
   authorize(code: string, redirectUri: string, nowMs: number): Promise<PlatformAccount[]>;
   refreshTokens(tokens: PlatformTokens, nowMs: number): Promise<PlatformTokens>;
   revokeTokens(tokens: PlatformTokens): Promise<void>;
+  /** Set by a platform that limits how long a name may be stored. Returns null if the account no longer exists. */
+  readAccountName?(session: PlatformSession): Promise<string | null>;
 }
 
 export interface PlatformBroadcasts {

@@ -34,6 +34,19 @@ export function createYouTubeAuthorization(client: YouTubeClient): PlatformAutho
     );
   }
 
+  /** Google's own consent screen chooses among the person's channels, so a grant covers one. */
+  async function findChannel(
+    accessToken: string,
+  ): Promise<{ id: string; snippet: { title: string } } | undefined> {
+    const query = { part: 'snippet', mine: 'true' };
+    const { items } = await callApi(
+      accessToken,
+      { method: 'GET', path: '/channels', query },
+      channelListSchema,
+    );
+    return items[0];
+  }
+
   /** No field says whether live streaming is enabled, but listing broadcasts fails when it is not. */
   async function canBroadcast(accessToken: string): Promise<boolean> {
     const query = { part: 'id', mine: 'true', maxResults: '1' };
@@ -64,14 +77,7 @@ export function createYouTubeAuthorization(client: YouTubeClient): PlatformAutho
       if (!token.scope.split(' ').includes(YOUTUBE_SCOPE) || !token.refresh_token) {
         throw new PlatformError('permission_missing', `Grant lacks offline access to scope=${YOUTUBE_SCOPE}`);
       }
-      const query = { part: 'snippet', mine: 'true' };
-      const { items } = await callApi(
-        token.access_token,
-        { method: 'GET', path: '/channels', query },
-        channelListSchema,
-      );
-      // Google's own consent screen chooses among the person's channels, so a grant covers one.
-      const [channel] = items;
+      const channel = await findChannel(token.access_token);
       if (!channel) return [];
       const tokens = {
         accessToken: token.access_token,
@@ -80,6 +86,10 @@ export function createYouTubeAuthorization(client: YouTubeClient): PlatformAutho
       };
       const isEligible = await canBroadcast(token.access_token);
       return [{ accountId: channel.id, name: channel.snippet.title, isEligible, tokens }];
+    },
+
+    async readAccountName({ accessToken }) {
+      return (await findChannel(accessToken))?.snippet.title ?? null;
     },
 
     async refreshTokens({ grantToken }, nowMs) {
