@@ -26,9 +26,13 @@ export const pushAlertHandler: OutboxHandler<Pick<Alert, 'kind' | 'subject'>> = 
     const store = await getStore(context, message.store_id);
     const { title, body } = getAlertText(kind, subject, store.language);
     const staffMembers = await listDocuments(queryStoreDocuments(context, 'staff_members', store.id));
-    for (const { user_id: userId } of staffMembers) {
-      if (userId !== null) await context.notifier.send(userId, title, body, `${message.id}_${userId}`);
-    }
+    const userIds = staffMembers.flatMap((staffMember) => staffMember.user_id ?? []);
+    // Every push is attempted, so that one user's lasting failure blocks no other user's push.
+    const results = await Promise.allSettled(
+      userIds.map((userId) => context.notifier.send(userId, title, body, `${message.id}_${userId}`)),
+    );
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure) throw failure.reason;
   },
 };
 

@@ -67,6 +67,15 @@ describe('billing webhook', () => {
     expect((await shop.getStore()).status).toBe('deleted_requested');
   });
 
+  it('cancels a subscription that starts after a deletion request', async () => {
+    const shop = await createTrialStore({ deletion_requested_at: 1, status: 'deleted_requested' });
+
+    await shop.reportSubscription();
+    await shop.deliverOutbox();
+
+    expect(shop.fakes.gateway.billing.cancelledStoreIds).toEqual([shop.store.id]);
+  });
+
   it('raises one alert for repeated payment failures', async () => {
     const shop = await createTrialStore();
 
@@ -147,6 +156,16 @@ describe('plan actions', () => {
     await expect(shop.callAction(shop.owner, 'startPlanCheckout', { tier: 'max' })).rejects.toMatchObject({
       code: 'store_deletion_requested',
     });
+  });
+
+  it('drops an undelivered cancellation once the deletion request is withdrawn', async () => {
+    const shop = await createTrialStore();
+    await shop.callAction(shop.owner, 'requestStoreDeletion', {});
+    await shop.callAction(shop.owner, 'cancelStoreDeletion', {});
+
+    await shop.deliverOutbox();
+
+    expect(shop.fakes.gateway.billing.cancelledStoreIds).toEqual([]);
   });
 
   it('asks the provider to stop renewals', async () => {

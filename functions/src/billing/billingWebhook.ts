@@ -4,6 +4,7 @@ import { raiseAlert } from '../alerts/raiseAlert';
 import { findDocument, getCollection, getStore, setDocument } from '../core/documents';
 import { documentIdSchema } from '../core/parseInput';
 import type { SignedWebhook } from '../webhooks/signedWebhook';
+import { enqueueSubscriptionCancellation } from './cancelSubscription';
 
 const billingEventSchema = z.object({
   eventId: z.string().min(1),
@@ -35,6 +36,10 @@ export const billingWebhook: SignedWebhook<z.infer<typeof billingEventSchema>> =
         state: event.state,
         reported_at: event.reportedAtMs,
       });
+      // A checkout that was open at the deletion request, or a cancellation that never reached the provider.
+      if (store.deletion_requested_at !== null && event.state !== 'cancelled') {
+        enqueueSubscriptionCancellation(context, transaction, store.id);
+      }
       if (event.state === 'past_due' && subscription?.state !== 'past_due') {
         raiseAlert(context, transaction, { storeId: store.id, kind: 'payment_failed', subject: store.name });
       }

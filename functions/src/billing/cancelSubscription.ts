@@ -1,5 +1,5 @@
 import type { EmptyObject } from '@dangol/domain';
-import type { DocumentWriter } from '../core/documents';
+import { getStore, type DocumentWriter } from '../core/documents';
 import type { StaffCaller } from '../core/sellerAction';
 import type { ServerContext } from '../core/serverContext';
 import { enqueueOutboxMessage } from '../outbox/enqueueOutboxMessage';
@@ -8,11 +8,14 @@ import type { OutboxHandler } from '../outbox/outboxHandler';
 export const subscriptionCancellationHandler: OutboxHandler<null> = {
   kind: 'cancel_subscription',
   maxAttempts: 30,
-  deliver: (context, _payload, message) =>
-    context.billingProvider.cancelSubscription(message.store_id, message.id),
+  async deliver(context, _payload, message) {
+    // A late retry must not cancel the plan of an owner who has withdrawn the deletion request.
+    if ((await getStore(context, message.store_id)).deletion_requested_at === null) return;
+    await context.billingProvider.cancelSubscription(message.store_id, message.id);
+  },
 };
 
-/** Stops renewals as part of another change, such as a deletion request. */
+/** Stops the renewals of a store whose deletion is requested. */
 export function enqueueSubscriptionCancellation(
   context: ServerContext,
   writer: DocumentWriter,

@@ -57,6 +57,15 @@ it('delivers after the service recovers', async () => {
   expect(fakes.gateway.pushMessages).toHaveLength(STAFF_COUNT);
 });
 
+it("pushes to the other staff when one user's push fails", async () => {
+  const { fakes, deliverOutbox, sendPush } = await enqueueAlertPush();
+  sendPush.mockRejectedValueOnce(new Error('Injected push fault'));
+
+  await deliverOutbox();
+
+  expect(fakes.gateway.pushMessages).toHaveLength(STAFF_COUNT - 1);
+});
+
 it('takes over a message whose lease holder crashed', async () => {
   const { context, messageId, clock, deliverOutbox, getMessage } = await enqueueAlertPush();
   await getCollection(context, 'outbox')
