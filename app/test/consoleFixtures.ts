@@ -80,6 +80,7 @@ export function createServerResult<Document>(documents: Document[]): LiveListSta
     isLoadingMore: false,
     origin: 'server',
     cachedAtMs: 0,
+    isTruncated: false,
     errorCode: null,
   };
 }

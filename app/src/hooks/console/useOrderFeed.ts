@@ -29,9 +29,9 @@ export function useNewestOrderId(): string {
   return useAppSelector((state) => selectOrders(state)[0]?.id ?? '');
 }
 
-/** Null until the orders have loaded. */
+/** Null until all the orders have loaded. */
 export function useBroadcastTotals(): SettlementTotals | null {
-  return useAppSelector((state) => (state.console.orderFeed.origin === 'none' ? null : selectTotals(state)));
+  return useAppSelector((state) => (state.console.orderFeed.hasAllOrders ? selectTotals(state) : null));
 }
 
 export function usePaidOrderIds(): string[] {

@@ -19,7 +19,7 @@ it('returns 400 documents with the time at which they were cached', async () => 
 
   await createListWriter('orders')(list);
 
-  expect(await readCachedList('orders')).toEqual(list);
+  expect(await readCachedList('orders')).toEqual({ ...list, isTruncated: false });
 });
 
 it('keeps each value under 1 MB for 10,000 documents of Hangul', async () => {
@@ -28,6 +28,12 @@ it('keeps each value under 1 MB for 10,000 documents of Hangul', async () => {
   expect(Math.max(...(await listStoredValues()).map((value) => Buffer.byteLength(value)))).toBeLessThan(
     MEGABYTE,
   );
+});
+
+it('reports that only the start of 10,000 documents is cached', async () => {
+  await createListWriter('orders')({ documents: buildDocuments(10_000), cachedAtMs: 0 });
+
+  expect((await readCachedList('orders'))?.isTruncated).toBe(true);
 });
 
 it('stores no stream key and no encrypted field', async () => {

@@ -18,11 +18,16 @@ interface IndexEntry {
   cachedAtMs: number;
   chunkCount: number;
   jsonLength: number;
+  isTruncated: boolean;
 }
 
 export interface CachedList<Document> {
   documents: Document[];
   cachedAtMs: number;
+}
+
+interface RestoredList<Document> extends CachedList<Document> {
+  isTruncated: boolean;
 }
 
 let lastUpdate: Promise<void> = Promise.resolve();
@@ -76,7 +81,8 @@ function selectEntriesWithinBudget(entries: readonly IndexEntry[]): IndexEntry[]
 
 async function replaceList(cacheKey: string, { documents, cachedAtMs }: CachedList<object>): Promise<void> {
   const { chunks, jsonLength } = splitIntoChunks(documents);
-  const entry = { cacheKey, cachedAtMs, chunkCount: chunks.length, jsonLength };
+  const isTruncated = chunks.flat().length < documents.length;
+  const entry = { cacheKey, cachedAtMs, chunkCount: chunks.length, jsonLength, isTruncated };
   const previousEntries = await readIndex();
   const entries = selectEntriesWithinBudget([
     entry,
@@ -110,12 +116,12 @@ export function clearCaches(): Promise<void> {
 }
 
 /** Resolves with null when the list is not cached or any part of it is unreadable. */
-export async function readCachedList<Document>(cacheKey: string): Promise<CachedList<Document> | null> {
+export async function readCachedList<Document>(cacheKey: string): Promise<RestoredList<Document> | null> {
   await lastUpdate;
   const entry = (await readIndex()).find((candidate) => candidate.cacheKey === cacheKey);
   if (!entry) return null;
   const chunks = await Promise.all(getChunkKeys(entry).map((key) => readSessionValue<Document[]>(key)));
   return chunks.every((chunk) => Array.isArray(chunk))
-    ? { documents: chunks.flat(), cachedAtMs: entry.cachedAtMs }
+    ? { documents: chunks.flat(), cachedAtMs: entry.cachedAtMs, isTruncated: entry.isTruncated }
     : null;
 }

@@ -8,6 +8,8 @@ export interface LiveListState<Document> extends ListUpdate<Document> {
   origin: 'none' | 'cache' | 'server';
   /** When `documents` came from the server. */
   cachedAtMs: number | null;
+  /** True when `documents` is a cached list whose end did not fit on the device. */
+  isTruncated: boolean;
   errorCode: AppErrorCode | null;
 }
 
@@ -25,6 +27,7 @@ const INITIAL_STATE: LiveListState<never> = {
   isLoadingMore: false,
   origin: 'none',
   cachedAtMs: null,
+  isTruncated: false,
   errorCode: null,
 };
 
@@ -73,7 +76,13 @@ export function createLiveList<Document extends object>(
     source?.close();
     source = openSource({
       onUpdate(update) {
-        setState({ ...update, origin: 'server', cachedAtMs: Date.now(), errorCode: null });
+        setState({
+          ...update,
+          origin: 'server',
+          cachedAtMs: Date.now(),
+          isTruncated: false,
+          errorCode: null,
+        });
         if (cacheTimer === undefined) writeCache();
       },
       onError: (error) => setState({ errorCode: error.code }),

@@ -13,10 +13,17 @@ export interface OptimisticTransition {
 export interface OrderFeedState extends FeedSource {
   /** Every order of the broadcast, newest first, because the totals cover them all. */
   orders: Order[];
+  /** False until the orders have loaded, and for a truncated cached list, whose totals would be too low. */
+  hasAllOrders: boolean;
   transitions: Partial<Record<string, OptimisticTransition>>;
 }
 
-const INITIAL_STATE: OrderFeedState = { ...EMPTY_FEED_SOURCE, orders: [], transitions: {} };
+const INITIAL_STATE: OrderFeedState = {
+  ...EMPTY_FEED_SOURCE,
+  orders: [],
+  hasAllOrders: false,
+  transitions: {},
+};
 
 export const ordersReceived = createAction<LiveListState<Order>>('orderFeed/received');
 export const orderFeedClosed = createAction('orderFeed/closed');
@@ -32,7 +39,9 @@ export function orderFeedReducer(
   action: UnknownAction,
 ): OrderFeedState {
   if (ordersReceived.match(action)) {
-    return { ...state, ...toFeedSource(action.payload), orders: action.payload.documents };
+    const { documents, origin, isTruncated } = action.payload;
+    const hasAllOrders = origin !== 'none' && !isTruncated;
+    return { ...state, ...toFeedSource(action.payload), orders: documents, hasAllOrders };
   }
   if (transitionsChanged.match(action)) {
     const { orderIds, transition } = action.payload;
