@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { radius } from '../../constants';
 import { useIsOffline } from '../../hooks/useConnection';
 import { useSellerQuery } from '../../hooks/useSellerQuery';
-import { useServices } from '../../hooks/useServices';
+import { useDeviceActions } from '../../hooks/useDeviceActions';
 import { useStrings } from '../../hooks/useStrings';
 import { Banner, FormSection, ListGroup, ListRow, Skeleton } from '../common';
 import { EncoderSettingsCard } from './EncoderSettingsCard';
@@ -13,7 +13,7 @@ import { EncoderSettingsCard } from './EncoderSettingsCard';
 export function EncoderConnection({ broadcast }: { broadcast: Broadcast }): ReactElement {
   const { broadcasts, common } = useStrings();
   const strings = broadcasts.encoder;
-  const { shareText } = useServices();
+  const { shareText } = useDeviceActions();
   const isOffline = useIsOffline();
   const {
     output: settings,
@@ -31,7 +31,7 @@ export function EncoderConnection({ broadcast }: { broadcast: Broadcast }): Reac
             tone="accent"
             title={strings.invite}
             subtitle={strings.inviteHint}
-            onPress={() => void shareText(`${broadcast.title}\n${settings.watchUrl}`)}
+            onPress={() => shareText(`${broadcast.title}\n${settings.watchUrl}`)}
           />
         </ListGroup>
       </>

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { lightTheme, radius, spacing } from '../../constants';
 import { useSellerAction } from '../../hooks/useSellerAction';
-import { useServices } from '../../hooks/useServices';
+import { useDeviceActions } from '../../hooks/useDeviceActions';
 import { useStrings } from '../../hooks/useStrings';
 import { AppText, Button, ConfirmDialog, Field, FormSection, IconButton, showToast } from '../common';
 
@@ -16,7 +16,7 @@ interface EncoderSettingsCardProps {
 
 export function EncoderSettingsCard({ broadcastId, settings }: EncoderSettingsCardProps): ReactElement {
   const strings = useStrings().broadcasts.encoder;
-  const { shareText } = useServices();
+  const { shareText } = useDeviceActions();
   const replacement = useSellerAction('replaceStreamKey', { shouldToastError: false });
   const [isKeyVisible, setIsKeyVisible] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -43,7 +43,7 @@ export function EncoderSettingsCard({ broadcastId, settings }: EncoderSettingsCa
           <IconButton
             icon="share-outline"
             label={strings.shareIngestUrl}
-            onPress={() => void shareText(settings.ingestUrl)}
+            onPress={() => shareText(settings.ingestUrl)}
           />
         </View>
       </Field>
@@ -60,7 +60,7 @@ export function EncoderSettingsCard({ broadcastId, settings }: EncoderSettingsCa
           <IconButton
             icon="share-outline"
             label={strings.shareStreamKey}
-            onPress={() => void shareText(settings.streamKey)}
+            onPress={() => shareText(settings.streamKey)}
           />
         </View>
         <View style={styles.keyFooter}>

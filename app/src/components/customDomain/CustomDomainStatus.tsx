@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants';
 import { useSellerAction } from '../../hooks/useSellerAction';
-import { useServices } from '../../hooks/useServices';
+import { useDeviceActions } from '../../hooks/useDeviceActions';
 import { useStrings } from '../../hooks/useStrings';
 import { AppText, Banner, Button, Card, ConfirmDialog, IconTile, Pill, Screen, showToast } from '../common';
 import { DnsRecordCard } from './DnsRecordCard';
@@ -15,7 +15,7 @@ interface CustomDomainStatusProps {
 
 export function CustomDomainStatus({ domain, routingHostname }: CustomDomainStatusProps): ReactElement {
   const strings = useStrings().customDomain;
-  const { openUrl } = useServices();
+  const { openUrl } = useDeviceActions();
   const verification = useSellerAction('verifyCustomDomain', { shouldToastError: false });
   const removal = useSellerAction('removeCustomDomain', { shouldToastError: false });
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
@@ -33,7 +33,7 @@ export function CustomDomainStatus({ domain, routingHostname }: CustomDomainStat
     <Button
       label={strings.openStore}
       icon="open-outline"
-      onPress={() => void openUrl(`https://${domain.hostname}`)}
+      onPress={() => openUrl(`https://${domain.hostname}`)}
     />
   ) : (
     <>

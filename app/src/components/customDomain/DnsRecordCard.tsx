@@ -2,13 +2,13 @@ import type { DnsRecord } from '@dangol/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants';
-import { useServices } from '../../hooks/useServices';
+import { useDeviceActions } from '../../hooks/useDeviceActions';
 import { useStrings } from '../../hooks/useStrings';
 import { AppText, Card, Divider, IconButton, Pill } from '../common';
 
 export function DnsRecordCard({ record }: { record: DnsRecord }): ReactElement {
   const strings = useStrings().customDomain;
-  const { shareText } = useServices();
+  const { shareText } = useDeviceActions();
   const fields = [
     { label: strings.recordName, text: record.name },
     { label: strings.recordValue, text: record.value },
@@ -36,7 +36,7 @@ export function DnsRecordCard({ record }: { record: DnsRecord }): ReactElement {
             icon="share-outline"
             variant="tint"
             label={strings.shareRecord(record.type, label)}
-            onPress={() => void shareText(text)}
+            onPress={() => shareText(text)}
           />
         </View>
       ))}

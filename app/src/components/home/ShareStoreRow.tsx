@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { useSellerAction } from '../../hooks/useSellerAction';
-import { useServices } from '../../hooks/useServices';
+import { useDeviceActions } from '../../hooks/useDeviceActions';
 import { useStrings } from '../../hooks/useStrings';
 import { ListGroup, ListRow } from '../common';
 
 export function ShareStoreRow(): ReactElement {
   const strings = useStrings().home;
-  const { shareText } = useServices();
+  const { shareText } = useDeviceActions();
   const getStoreAddress = useSellerAction('getStoreAddress');
 
   async function shareStore(): Promise<void> {
     const result = await getStoreAddress.run({});
-    if (result.isSuccess) await shareText(result.output.url);
+    if (result.isSuccess) shareText(result.output.url);
   }
 
   return (

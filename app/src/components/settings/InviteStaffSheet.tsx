@@ -5,7 +5,7 @@ import { colors, radius, spacing } from '../../constants';
 import { useIsOffline } from '../../hooks/useConnection';
 import { useForm } from '../../hooks/useForm';
 import { useCallSellerAction } from '../../hooks/useSellerAction';
-import { useServices } from '../../hooks/useServices';
+import { useDeviceActions } from '../../hooks/useDeviceActions';
 import { useStore } from '../../hooks/useSession';
 import { useStrings } from '../../hooks/useStrings';
 import { AppText, Banner, Button, Sheet } from '../common';
@@ -46,7 +46,7 @@ function InviteForm({ onSent }: { onSent: (invite: SentStaffInvite) => void }): 
 
 function SentInvite({ invite, onClose }: { invite: SentStaffInvite; onClose: () => void }): ReactElement {
   const { common, staff } = useStrings();
-  const { shareText } = useServices();
+  const { shareText } = useDeviceActions();
   const storeName = useStore().name;
   const code = formatStaffInviteCode(invite.inviteCode);
   return (
@@ -75,7 +75,7 @@ function SentInvite({ invite, onClose }: { invite: SentStaffInvite; onClose: () 
           label={staff.shareCode}
           icon="share-outline"
           variant="tint"
-          onPress={() => void shareText(staff.shareMessage(storeName, code))}
+          onPress={() => shareText(staff.shareMessage(storeName, code))}
           style={styles.button}
         />
         <Button label={common.done} onPress={onClose} style={styles.button} />

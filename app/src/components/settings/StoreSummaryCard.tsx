@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants';
 import { useStoreUrl } from '../../hooks/settings/useStoreUrl';
-import { useServices } from '../../hooks/useServices';
+import { useDeviceActions } from '../../hooks/useDeviceActions';
 import { useStore } from '../../hooks/useSession';
 import { useStrings } from '../../hooks/useStrings';
 import { formatAddress } from '../../lib/formatAddress';
@@ -10,7 +10,7 @@ import { AppText, Button, HeroCard, StoreLogo } from '../common';
 
 export function StoreSummaryCard(): ReactElement {
   const { common, settings } = useStrings();
-  const { openUrl, shareText } = useServices();
+  const { openUrl, shareText } = useDeviceActions();
   const store = useStore();
   const url = useStoreUrl();
   return (
@@ -32,7 +32,7 @@ export function StoreSummaryCard(): ReactElement {
           icon="open-outline"
           size="small"
           isDisabled={!url}
-          onPress={() => url && void openUrl(url)}
+          onPress={() => url && openUrl(url)}
           style={styles.fill}
         />
         <Button
@@ -41,7 +41,7 @@ export function StoreSummaryCard(): ReactElement {
           variant="outline"
           size="small"
           isDisabled={!url}
-          onPress={() => url && void shareText(url)}
+          onPress={() => url && shareText(url)}
           style={[styles.fill, styles.outline]}
         />
       </View>

@@ -3,20 +3,18 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { colors } from '../../constants';
 import { useSellerAction } from '../../hooks/useSellerAction';
-import { useServices } from '../../hooks/useServices';
+import { useDeviceActions } from '../../hooks/useDeviceActions';
 import { useStrings } from '../../hooks/useStrings';
 import { Button, ListRow } from '../common';
 
 function ReplayAction({ broadcast }: { broadcast: Broadcast }): ReactElement | null {
   const { settlement: strings, common } = useStrings();
-  const { openUrl } = useServices();
+  const { openUrl } = useDeviceActions();
   const retry = useSellerAction('retryReplay');
   const { vod_url: replayUrl, replay_status: status } = broadcast;
 
   if (replayUrl)
-    return (
-      <Button label={strings.watch} variant="link" size="small" onPress={() => void openUrl(replayUrl)} />
-    );
+    return <Button label={strings.watch} variant="link" size="small" onPress={() => openUrl(replayUrl)} />;
   if (status === 'processing') return <ActivityIndicator color={colors.primary} aria-hidden />;
   if (status !== 'failed') return null;
   return (

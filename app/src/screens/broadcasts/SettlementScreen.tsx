@@ -13,7 +13,7 @@ import { StatementsSection } from '../../components/settlement/StatementsSection
 import { useSettlement } from '../../hooks/broadcasts/useSettlement';
 import { useIsOffline } from '../../hooks/useConnection';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { useServices } from '../../hooks/useServices';
+import { useDeviceActions } from '../../hooks/useDeviceActions';
 import { useStore } from '../../hooks/useSession';
 import { useLanguage, useStrings } from '../../hooks/useStrings';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -22,7 +22,7 @@ export function SettlementScreen({ navigation, route }: StackScreenProps<'Settle
   const { broadcastId } = route.params;
   const { settlement: strings, common } = useStrings();
   const { formatDate, formatDuration } = useDateFormat();
-  const { shareText } = useServices();
+  const { shareText } = useDeviceActions();
   const language = useLanguage();
   const store = useStore();
   const isOffline = useIsOffline();
@@ -86,7 +86,7 @@ export function SettlementScreen({ navigation, route }: StackScreenProps<'Settle
         {
           icon: 'share-outline',
           label: common.share,
-          onPress: () => void shareText(formatStatementText(sharedStatement, store.name, language)),
+          onPress: () => shareText(formatStatementText(sharedStatement, store.name, language)),
         },
       ]}
       footer={
