@@ -143,7 +143,7 @@ export function SectionOrderList({
             />
             <View>
               <Switch
-                aria-label={strings.show(name)}
+                accessibilityLabel={strings.show(name)}
                 value={visible}
                 disabled={isDisabled}
                 onValueChange={(isVisible) => onVisibleChange(id, isVisible)}
