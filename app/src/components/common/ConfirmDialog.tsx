@@ -94,10 +94,10 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   backdrop: { backgroundColor: colors.backdrop },
-  scrollContent: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  scrollContent: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
   dialog: {
     width: '100%',
-    maxWidth: 380,
+    maxWidth: 320,
     gap: spacing.lg,
     padding: spacing.xl,
     borderRadius: radius.sheet,

@@ -72,7 +72,7 @@ function AccountDialogs({ openDialog, onClose }: AccountDialogsProps): ReactElem
         icon="trash-outline"
         title={account.deleteTitle}
         message={account.deleteMessage}
-        confirmLabel={common.delete}
+        confirmLabel={account.deleteConfirm}
         isDestructive
         isLoading={deleteAccount.isPending}
         error={deleteAccount.errorMessage}

@@ -41,7 +41,6 @@ export function ProductDrawer({
     onClose();
   }
 
-  // The drawer stays open: iOS cannot be relied on to dismiss two stacked modals at once.
   function pinNewProduct(productId: string): void {
     onPin(productId);
     setIsAdding(false);
@@ -88,6 +87,12 @@ export function ProductDrawer({
           onPress={() => setIsAdding(true)}
         />
       }
+      overlay={
+        <>
+          {stockProduct && <StockSheet product={stockProduct} onClose={() => setStockProductId(null)} />}
+          {isAdding && <QuickAddSheet onCreated={pinNewProduct} onClose={() => setIsAdding(false)} />}
+        </>
+      }
     >
       <SearchField
         value={searchText}
@@ -111,8 +116,6 @@ export function ProductDrawer({
           contentContainerStyle={styles.list}
         />
       )}
-      {stockProduct && <StockSheet product={stockProduct} onClose={() => setStockProductId(null)} />}
-      {isAdding && <QuickAddSheet onCreated={pinNewProduct} onClose={() => setIsAdding(false)} />}
     </Sheet>
   );
 }

@@ -41,6 +41,13 @@ export function QuickAddSheet({ onCreated, onClose }: QuickAddSheetProps): React
           />
         </>
       }
+      overlay={
+        <DiscardDialog
+          isVisible={isConfirmingDiscard}
+          onConfirm={onClose}
+          onCancel={() => setIsConfirmingDiscard(false)}
+        />
+      }
     >
       <TextField label={products.name} autoFocus {...form.getTextFieldProps('name')} />
       <View style={styles.row}>
@@ -62,11 +69,6 @@ export function QuickAddSheet({ onCreated, onClose }: QuickAddSheetProps): React
         label={products.photo}
         media={photo}
         hint={photo.uploadErrorMessage ? products.photoIncomplete : undefined}
-      />
-      <DiscardDialog
-        isVisible={isConfirmingDiscard}
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingDiscard(false)}
       />
     </Sheet>
   );
