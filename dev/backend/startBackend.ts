@@ -1,8 +1,8 @@
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer, type IncomingMessage } from 'node:http';
+import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import express, { type RequestHandler } from 'express';
+import express from 'express';
 import type { Clock } from '../../functions/src/adapters/serverAdapters';
 import type { ServerContext } from '../../functions/src/core/serverContext';
 import { createFunctions } from '../../functions/src/createFunctions';
@@ -14,14 +14,11 @@ import { createDevAdapters } from '../functions/createDevAdapters';
 import type { NetworkFaults } from '../network/startTcpProxy';
 import { listenOnPort, LOOPBACK_HOST } from '../process/ports';
 import type { DevAppConfig } from './appConfig';
-import { createFunctionsRouter } from './createFunctionsRouter';
+import { createBodyParsers, createFunctionsRouter } from './createFunctionsRouter';
 import { createEmulatorProject, getSharedAuth } from './emulatorProject';
 import { createFunctionsClient, type FunctionsClient } from './functionsClient';
 import { startAppNetwork } from './startAppNetwork';
 import { watchTriggers } from './watchTriggers';
-
-/** The Cloud Functions limit, so that the product's own lower limit is the one that tests reach. */
-const PLATFORM_BODY_LIMIT = '32mb';
 
 interface AdjustableClock extends Clock {
   /** Moves the server's clock, which keeps running from there. */
@@ -56,16 +53,6 @@ function createAdjustableClock(): AdjustableClock {
       offsetMs += durationMs;
     },
   };
-}
-
-/** The Cloud Functions runtime hands each function a parsed `body` and a `rawBody`. */
-function createBodyParsers(): RequestHandler[] {
-  const options = {
-    limit: PLATFORM_BODY_LIMIT,
-    verify: (request: IncomingMessage, _response: unknown, rawBody: Buffer) =>
-      void Object.assign(request, { rawBody }),
-  };
-  return [express.json(options), express.raw({ ...options, type: () => true })];
 }
 
 /** Runs the whole server in this process, on its own Firestore project and with its own fake services. */

@@ -10,6 +10,7 @@ runMain(async () => {
   const stopEmulators = await setUpEmulators();
   try {
     const child = spawn(command, args, { stdio: 'inherit' });
+    process.once('exit', () => child.kill());
     await once(child, 'exit');
     process.exitCode = child.exitCode ?? 1;
   } finally {
