@@ -19,7 +19,7 @@ interface ListRowProps {
   onPress?: () => void;
   isDestructive?: boolean;
   isDisabled?: boolean;
-  /** Truncates the title and the subtitle, for an e-mail address, which has no place to wrap. */
+  /** Truncates the title and the subtitle, for an e-mail address, which would wrap mid-word. */
   isSingleLine?: boolean;
   testID?: string;
 }
