@@ -26,6 +26,8 @@ export interface ProductInput {
   variants: VariantInput[];
 }
 
+export type StockDeltas = Pick<ProductInput, 'stockDelta' | 'variants'>;
+
 export function getVariantKey(optionValues: readonly string[]): string {
   return JSON.stringify(optionValues);
 }
@@ -100,6 +102,21 @@ export function applyProductInput(
     stock,
     status: deriveProductStatus(input.status, stock),
     search_tokens: createSearchTokens([input.name]),
+  };
+}
+
+/** Returns `input` less the stock differences that an earlier save of the same form has already applied. */
+export function subtractStockDeltas(input: ProductInput, appliedDeltas: StockDeltas): ProductInput {
+  return {
+    ...input,
+    stockDelta: input.stockDelta - appliedDeltas.stockDelta,
+    variants: input.variants.map((variant) => {
+      const variantKey = getVariantKey(variant.optionValues);
+      const appliedVariant = appliedDeltas.variants.find(
+        ({ optionValues }) => getVariantKey(optionValues) === variantKey,
+      );
+      return { ...variant, stockDelta: variant.stockDelta - (appliedVariant?.stockDelta ?? 0) };
+    }),
   };
 }
 

@@ -136,6 +136,25 @@ describe('updateProduct', () => {
     expect(await findProduct()).toMatchObject({ stock: 15 });
   });
 
+  it('applies the stock difference once when a form is edited and saved again', async () => {
+    const { updateProduct, findProduct } = await setUpProduct();
+    await updateProduct({ stockDelta: 5 }, 'same-form');
+
+    await updateProduct({ name: 'Long coat', stockDelta: 7 }, 'same-form');
+
+    expect(await findProduct()).toMatchObject({ name: 'Long coat', stock: 17 });
+  });
+
+  it("applies each variant's stock difference once when a form is saved again", async () => {
+    const { updateProduct, findProduct } = await setUpProduct();
+    await updateProduct({ options: [SIZE_OPTION], variants: SIZE_VARIANTS }, 'same-form');
+    const { variants } = (await findProduct())!;
+
+    await updateProduct({ name: 'Long coat', options: [SIZE_OPTION], variants: SIZE_VARIANTS }, 'same-form');
+
+    expect(await findProduct()).toMatchObject({ name: 'Long coat', variants });
+  });
+
   it('refuses a form that was opened before someone else added options', async () => {
     const { updateProduct } = await setUpProduct();
     await updateProduct({ options: [SIZE_OPTION], variants: SIZE_VARIANTS });

@@ -9,6 +9,7 @@ import {
   type ProductFormValues,
 } from '@dangol/domain';
 import { useRef, useState } from 'react';
+import { createClientId } from '../../lib/clientId';
 import { useForm, type Form } from '../useForm';
 import { useMediaUpload, type MediaUploadState } from '../useMediaUpload';
 import { useCallSellerAction } from '../useSellerAction';
@@ -55,6 +56,8 @@ export function useProductForm(
   const callAction = useCallSellerAction();
   // Stock differences are relative to what the form first showed, however the live document changes.
   const [openedProduct] = useState(source.mode === 'edit' ? source.product : null);
+  // The server applies a stock difference once per request id, even if the form changes between two saves.
+  const [requestId] = useState(createClientId);
   const nextStepRef = useRef<NextStep>('close');
   const initialUrls = source.mode === 'new' ? [] : source.product.images;
   const media = useMediaUpload({ kind: 'product_image', initialUrls, maxCount: MAX_PRODUCT_IMAGES });
@@ -70,7 +73,11 @@ export function useProductForm(
       const productInput = { ...input, images: media.urls };
       if (openedProduct) {
         const openedVariantIds = openedProduct.variants.map(({ id }) => id);
-        await callAction('updateProduct', { ...productInput, productId: openedProduct.id, openedVariantIds });
+        await callAction(
+          'updateProduct',
+          { ...productInput, productId: openedProduct.id, openedVariantIds },
+          { requestId },
+        );
       } else {
         await callAction('createProduct', productInput);
       }
