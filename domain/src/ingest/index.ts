@@ -68,6 +68,8 @@ export interface IngestEvents {
       replayJobs: ReplayJob[];
       /** Those whose replay is already saved, so that their recordings can be deleted. */
       savedBroadcastIds: string[];
+      /** Those that no longer exist, as after a store's purge. The host deletes their recordings after 30 days. */
+      deletedBroadcastIds: string[];
     };
   };
   request_replay_upload: {

@@ -9,7 +9,7 @@ async function createReplayScenario() {
   await scenario.endBroadcast();
   return {
     ...scenario,
-    pollJobs: () => sendIngestEvent({ type: 'poll_jobs', recordedBroadcastIds: [broadcastId, 'unknown'] }),
+    pollJobs: () => sendIngestEvent({ type: 'poll_jobs', recordedBroadcastIds: [broadcastId] }),
     requestUpload: () =>
       sendIngestEvent<IngestResponse<'request_replay_upload'>>({
         type: 'request_replay_upload',
@@ -30,13 +30,28 @@ describe('replays', () => {
     expect(await sendIngestEvent({ type: 'poll_jobs', recordedBroadcastIds: [broadcastId] })).toEqual({
       replayJobs: [],
       savedBroadcastIds: [],
+      deletedBroadcastIds: [],
     });
   });
 
   it('offers a job after the end', async () => {
     const { pollJobs, broadcastId } = await createReplayScenario();
 
-    expect(await pollJobs()).toEqual({ replayJobs: [{ broadcastId, attempt: 1 }], savedBroadcastIds: [] });
+    expect(await pollJobs()).toEqual({
+      replayJobs: [{ broadcastId, attempt: 1 }],
+      savedBroadcastIds: [],
+      deletedBroadcastIds: [],
+    });
+  });
+
+  it('lets the host delete the recording of a broadcast that no longer exists', async () => {
+    const { sendIngestEvent } = await createLiveScenario();
+
+    expect(await sendIngestEvent({ type: 'poll_jobs', recordedBroadcastIds: ['purged'] })).toEqual({
+      replayJobs: [],
+      savedBroadcastIds: [],
+      deletedBroadcastIds: ['purged'],
+    });
   });
 
   it('sets vod_url once the upload exists', async () => {
@@ -68,7 +83,11 @@ describe('replays', () => {
 
     await reportFailed();
 
-    expect(await pollJobs()).toEqual({ replayJobs: [], savedBroadcastIds: [broadcastId] });
+    expect(await pollJobs()).toEqual({
+      replayJobs: [],
+      savedBroadcastIds: [broadcastId],
+      deletedBroadcastIds: [],
+    });
   });
 
   it('leaves vod_url null and alerts once when a failure is reported twice', async () => {

@@ -19,6 +19,7 @@ export async function listReplayJobs(
     savedBroadcastIds: broadcasts.flatMap((broadcast) =>
       broadcast?.replay_status === 'saved' ? [broadcast.id] : [],
     ),
+    deletedBroadcastIds: recordedBroadcastIds.filter((_id, index) => broadcasts[index] === null),
   };
 }
 

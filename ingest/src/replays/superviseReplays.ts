@@ -4,7 +4,7 @@ import type { IngestContext } from '../ingestContext';
 import { getErrorMessage } from '../logging';
 import { repeatUntilAborted } from '../repeatUntilAborted';
 import { processReplayJob } from './processReplayJob';
-import { deleteRecording, listRecordedBroadcastIds } from './recordings';
+import { deleteOrphanedRecording, deleteRecording, listRecordedBroadcastIds } from './recordings';
 
 const JOB_POLL_INTERVAL_MS = 3_000;
 /** More than one, so that a long re-encode does not hold up other sellers' replays. */
@@ -39,6 +39,9 @@ export async function superviseReplays(context: IngestContext, signal: AbortSign
       response.replayJobs.forEach(startJob);
       for (const broadcastId of response.savedBroadcastIds) {
         await deleteRecording(settings.dataDirectory, broadcastId);
+      }
+      for (const broadcastId of response.deletedBroadcastIds) {
+        await deleteOrphanedRecording(settings.dataDirectory, broadcastId, Date.now());
       }
     }
   });
