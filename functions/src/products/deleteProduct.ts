@@ -18,11 +18,9 @@ export function deleteProduct(
     const product = await getStoreDocument(context, 'products', storeId, productId, transaction);
     const [broadcasts, clips] = await Promise.all([
       transaction.get(
-        queryStoreDocuments(context, 'broadcasts', storeId).where(
-          'featured_product_ids',
-          'array-contains',
-          productId,
-        ),
+        queryStoreDocuments(context, 'broadcasts', storeId)
+          .where('state', 'in', ['scheduled', 'live', 'failed'])
+          .where('featured_product_ids', 'array-contains', productId),
       ),
       transaction.get(
         queryStoreDocuments(context, 'short_clips', storeId).where(
@@ -42,8 +40,7 @@ export function deleteProduct(
 
     transaction.delete(getCollection(context, 'products').doc(productId));
     for (const broadcast of broadcasts.docs) {
-      const { state, pinned_product_id: pinnedProductId } = broadcast.data();
-      if (state === 'ended') continue;
+      const { pinned_product_id: pinnedProductId } = broadcast.data();
       transaction.update(broadcast.ref, {
         featured_product_ids: FieldValue.arrayRemove(productId),
         pinned_product_id: pinnedProductId === productId ? null : pinnedProductId,
