@@ -1,4 +1,11 @@
-import { isOrderOverdue, ORDER_STATES, type Order, type OrderState } from '@dangol/domain';
+import {
+  DAY_MS,
+  getSeoulDayStartMs,
+  isOrderOverdue,
+  ORDER_STATES,
+  type Order,
+  type OrderState,
+} from '@dangol/domain';
 import type { QueryFilter, StoreQuery } from '../../services/database/storeQuery';
 
 export const ORDER_PAGE_SIZE = 30;
@@ -24,9 +31,21 @@ function getFilters({ filter, broadcastId }: OrderScope): QueryFilter<'orders'>[
   return [...filters, ['state', '==', filter === 'overdue' ? 'pending' : filter]];
 }
 
-/** Newest first. For `overdue` it selects all pending orders, because a query that held the time could not be cached. */
+/** Newest first. For `overdue`, use `buildOverdueListQuery`. */
 export function buildOrderListQuery(scope: OrderScope): StoreQuery<'orders'> {
   return { collection: 'orders', filters: getFilters(scope), orderBy: [['number', 'desc']] };
+}
+
+/**
+ * Longest overdue first. It selects the orders due by the end of today, because a query that held the
+ * exact time could not be cached. Filter the result with `isOrderInScope`.
+ */
+export function buildOverdueListQuery(scope: OrderScope, nowMs: number): StoreQuery<'orders'> {
+  return {
+    collection: 'orders',
+    filters: [...getFilters(scope), ['payment_due_at', '<', getSeoulDayStartMs(nowMs) + DAY_MS]],
+    orderBy: [['payment_due_at', 'asc']],
+  };
 }
 
 export function buildOrderSearchQuery(token: string): StoreQuery<'orders'> {

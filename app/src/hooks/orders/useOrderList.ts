@@ -4,6 +4,7 @@ import { usePagedQuery, useStoreDatabase, type QueryResult } from '../useQuery';
 import {
   buildOrderListQuery,
   buildOrderSearchQuery,
+  buildOverdueListQuery,
   isOrderInScope,
   ORDER_PAGE_SIZE,
   type OrderScope,
@@ -21,8 +22,10 @@ interface OrderList {
 export function useOrderList(scope: OrderScope, searchText: string, nowMs: number): OrderList {
   const database = useStoreDatabase();
   const search = useCustomerSearch(searchText);
+  const listQuery =
+    scope.filter === 'overdue' ? buildOverdueListQuery(scope, nowMs) : buildOrderListQuery(scope);
   // A search applies the scope on the device, which saves an index for each combination of filters.
-  const storeQuery = search.token ? buildOrderSearchQuery(search.token) : buildOrderListQuery(scope);
+  const storeQuery = search.token ? buildOrderSearchQuery(search.token) : listQuery;
 
   function isListed(order: Order): boolean {
     return isOrderInScope(order, scope, nowMs) && search.matches(order.member_id, getOrderSearchTexts(order));
