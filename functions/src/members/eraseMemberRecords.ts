@@ -14,6 +14,27 @@ interface ErasurePayload {
   phoneHash: string;
 }
 
+/** Firestore's limit for the `in` operator. */
+const MAX_IDS_PER_QUERY = 30;
+
+/** Deletes each message in the same commit that removes its author's name from the replies to it. */
+async function deleteChatMessages(
+  context: ServerContext,
+  storeId: string,
+  messageIds: string[],
+): Promise<void> {
+  for (let startIndex = 0; startIndex < messageIds.length; startIndex += MAX_IDS_PER_QUERY) {
+    const batchIds = messageIds.slice(startIndex, startIndex + MAX_IDS_PER_QUERY);
+    const replies = await queryStoreDocuments(context, 'chat_messages', storeId)
+      .where('reply_to.message_id', 'in', batchIds)
+      .get();
+    const batch = context.firestore.batch();
+    for (const reply of replies.docs) batch.update(reply.ref, { 'reply_to.author_name': '' });
+    for (const messageId of batchIds) batch.delete(getCollection(context, 'chat_messages').doc(messageId));
+    await batch.commit();
+  }
+}
+
 /**
  * Removes the personal data that other documents copied from a member. Items and amounts stay as
  * trade records, and so does the invite claim, which stops the same phone from earning a second award.
@@ -32,7 +53,7 @@ async function eraseMemberRecords(
   const [orders, ledgerEntries, chatMessages, linkRequests] = await Promise.all([
     queryByMember('orders').get(),
     queryByMember('point_ledger').get(),
-    queryByMember('chat_messages').get(),
+    queryByMember('chat_messages').select().get(),
     queryStoreDocuments(context, 'link_requests', storeId).where('phone_hash', '==', phoneHash).get(),
   ]);
 
@@ -50,14 +71,11 @@ async function eraseMemberRecords(
     ...ledgerEntries.docs.map((entry) => entry.ref.update({ note: null })),
     ...linkRequests.docs.map((request) => request.ref.update({ phone_hash: '', text_body: '' })),
     getCollection(context, 'chat_mutes').doc(getChatMuteId(storeId, memberId)).delete(),
-    ...chatMessages.docs.map(async (message) => {
-      // Replies go first: once the message is deleted, a retry could no longer find them.
-      const replies = await queryStoreDocuments(context, 'chat_messages', storeId)
-        .where('reply_to.message_id', '==', message.id)
-        .get();
-      await Promise.all(replies.docs.map((reply) => reply.ref.update({ 'reply_to.author_name': '' })));
-      await message.ref.delete();
-    }),
+    deleteChatMessages(
+      context,
+      storeId,
+      chatMessages.docs.map((message) => message.id),
+    ),
   ]);
 }
 
