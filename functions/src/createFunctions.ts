@@ -59,7 +59,8 @@ export function createFunctions(
     createApp: (context: ServerContext) => Hono,
   ): ReturnType<typeof getRequestListener> {
     const getApp = memoize(() => createApp(getContext()));
-    return getRequestListener((request) => getApp().fetch(request), { overrideGlobalObjects: false });
+    // By default this replaces the global Response with a lighter one, which saves a third of a poll's CPU time.
+    return getRequestListener((request) => getApp().fetch(request));
   }
 
   return {
