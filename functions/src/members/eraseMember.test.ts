@@ -112,3 +112,20 @@ it("deletes their chat messages and their name in the seller's replies", async (
   expect(await findDocument(context, 'chat_messages', messageId)).toBeNull();
   expect(await chat.listMessages()).toMatchObject([{ body: 'Yes', reply_to: { author_name: '' } }]);
 });
+
+it('deletes more chat messages than one query can name', async () => {
+  const chat = await createChatScenario();
+  const { context, store } = chat;
+  const member = await insertMember(context, store.id);
+  const buyer = { memberId: member.id, isReturning: false };
+  await Promise.all(
+    Array.from({ length: 31 }, (_, index) =>
+      chat.insertMessage(`message${index}`, { source: 'store', buyer }),
+    ),
+  );
+
+  await chat.callAction({ ...chat.staff, userId: store.owner_id }, 'eraseMember', { memberId: member.id });
+  await chat.deliverOutbox();
+
+  expect(await chat.listMessages()).toEqual([]);
+});
