@@ -155,6 +155,7 @@ export function buildOrderHistory(
       state,
       payment_due_at: createdAtMs + DAY_MS,
       refund_status: 'none',
+      payment_event_ids: [],
       invite_award: null,
       history: buildHistory(state, createdAtMs, ageMs),
       search_tokens: createSearchTokens(getOrderSearchTexts(searchedFields)),

@@ -11,7 +11,7 @@ function applyOrderRequest(state: SalesState, request: OrderRequest, nowMs: numb
     case 'transition':
       return applyTransition(state, order, request, nowMs);
     case 'payment':
-      return applyPayment(state, order, request.amountKrw, nowMs);
+      return applyPayment(state, order, request, nowMs);
     case 'refund':
       return applyRefund(state, order);
   }

@@ -107,6 +107,7 @@ function createOrder(
     state: 'pending',
     payment_due_at: nowMs + state.store.payment_deadline_hours * HOUR_MS,
     refund_status: 'none',
+    payment_event_ids: [],
     invite_award: null,
     history: [{ state: 'pending', at: nowMs, actor: BUYER_ACTOR }],
     search_tokens: createSearchTokens(getOrderSearchTexts(searchedFields)),

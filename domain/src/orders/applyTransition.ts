@@ -1,7 +1,7 @@
 import { applyStockDelta } from '../products';
 import { awardInvitePoints, reverseOrderPoints } from './applyPoints';
 import type { Order } from './order';
-import type { OrderResult, SalesState, TransitionRequest } from './orderRequest';
+import type { OrderResult, PaymentRequest, SalesState, TransitionRequest } from './orderRequest';
 import { canTransitionOrder, isPaymentReceived } from './orderState';
 
 export function saveOrder(state: SalesState, order: Order): OrderResult {
@@ -60,18 +60,28 @@ export function applyTransition(
   return saveOrder(state, changedOrder);
 }
 
-export function applyPayment(state: SalesState, order: Order, amountKrw: number, nowMs: number): OrderResult {
+export function applyPayment(
+  state: SalesState,
+  order: Order,
+  { eventId, amountKrw }: PaymentRequest,
+  nowMs: number,
+): OrderResult {
   if (amountKrw !== order.total_krw) return { order, errorCode: 'payment_amount_mismatch' };
-  if (order.state === 'pending')
+  if (order.payment_event_ids.includes(eventId)) return { order, errorCode: null };
+
+  const recordedOrder = { ...order, payment_event_ids: [...order.payment_event_ids, eventId] };
+  if (order.state === 'pending') {
     return applyTransition(
       state,
-      order,
+      recordedOrder,
       { toState: 'paid', actor: { kind: 'payment_webhook', name: null } },
       nowMs,
     );
-  if (order.state === 'cancelled' && order.refund_status === 'none')
-    return saveOrder(state, { ...order, refund_status: 'due' });
-  return { order, errorCode: null };
+  }
+  // The first event for an order that the seller marked paid by hand reports that same money.
+  const isAlreadyCounted = order.payment_event_ids.length === 0 && order.refund_status !== 'none';
+  const isRefundDue = order.state === 'cancelled' && !isAlreadyCounted;
+  return saveOrder(state, isRefundDue ? { ...recordedOrder, refund_status: 'due' } : recordedOrder);
 }
 
 export function applyRefund(state: SalesState, order: Order): OrderResult {

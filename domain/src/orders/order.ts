@@ -61,6 +61,8 @@ export interface Order extends StoreDocument {
   tracking_number: string | null;
   state: OrderState;
   payment_due_at: number;
+  /** The gateway's payment events for this order, which tell a repeated event from a second payment. */
+  payment_event_ids: string[];
   /** `due` when money was received for an order that is cancelled. */
   refund_status: 'none' | 'due' | 'refunded';
   /** The invite points that paying this order earned for the buyer's inviter. */

@@ -33,6 +33,7 @@ export interface TransitionRequest {
 export interface PaymentRequest {
   type: 'payment';
   orderId: string;
+  eventId: string;
   amountKrw: number;
 }
 

@@ -1,8 +1,14 @@
 import { expect, it } from 'vitest';
 import { createTestShop } from '../../test/createTestShop';
 
-function postPayment(shop, order, amountKrw = order.total_krw) {
-  return shop.postWebhook('payment', { storeId: order.store_id, orderId: order.id, amountKrw });
+function postPayment(shop, order, overrides = {}) {
+  return shop.postWebhook('payment', {
+    eventId: 'payment',
+    storeId: order.store_id,
+    orderId: order.id,
+    amountKrw: order.total_krw,
+    ...overrides,
+  });
 }
 
 it('marks an order paid for the exact amount', async () => {
@@ -18,19 +24,19 @@ it('leaves an order pending when the amount is one won short', async () => {
   const shop = await createTestShop();
   const order = await shop.placeOrder();
 
-  const { body } = await postPayment(shop, order, order.total_krw - 1);
+  const { body } = await postPayment(shop, order, { amountKrw: order.total_krw - 1 });
 
   expect(body.error.code).toBe('payment_amount_mismatch');
   expect(await shop.getOrder(order)).toEqual(order);
 });
 
-it('changes nothing when a payment is repeated after confirmation', async () => {
+it('only records a payment for an order that the seller has already confirmed', async () => {
   const shop = await createTestShop();
   const order = await shop.placeOrder({ state: 'confirmed' });
 
   await postPayment(shop, order);
 
-  expect(await shop.getOrder(order)).toEqual(order);
+  expect(await shop.getOrder(order)).toEqual({ ...order, payment_event_ids: ['payment'] });
 });
 
 it('makes a refund due when a cancelled order is paid', async () => {
@@ -46,6 +52,28 @@ it('does not ask for a second refund when that payment is repeated', async () =>
   const shop = await createTestShop();
   const order = await shop.placeOrder({ state: 'cancelled' });
   await postPayment(shop, order);
+  await shop.callAction(shop.owner, 'markOrderRefunded', { orderId: order.id });
+
+  await postPayment(shop, order);
+
+  expect((await shop.getOrder(order)).refund_status).toBe('refunded');
+});
+
+it('asks for another refund when a refunded order is paid again', async () => {
+  const shop = await createTestShop();
+  const order = await shop.placeOrder({ state: 'cancelled' });
+  await postPayment(shop, order);
+  await shop.callAction(shop.owner, 'markOrderRefunded', { orderId: order.id });
+
+  await postPayment(shop, order, { eventId: 'second-payment' });
+
+  expect((await shop.getOrder(order)).refund_status).toBe('due');
+});
+
+it('asks for no second refund when a payment that the seller recorded by hand is reported late', async () => {
+  const shop = await createTestShop();
+  const order = await shop.placeOrder({ state: 'paid' });
+  await shop.transitionOrder(order, 'cancelled');
   await shop.callAction(shop.owner, 'markOrderRefunded', { orderId: order.id });
 
   await postPayment(shop, order);

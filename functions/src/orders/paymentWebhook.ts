@@ -4,17 +4,16 @@ import type { SignedWebhook } from '../webhooks/signedWebhook';
 import { runOrderRequest } from './submitOrderRequest';
 
 const paymentEventSchema = z.object({
-  eventId: z.string().min(1),
+  eventId: z.string().min(1).max(200),
   storeId: documentIdSchema,
   orderId: documentIdSchema,
   amountKrw: z.int().positive(),
 });
 
-/** A repeated event finds the order already paid or already due a refund, and changes nothing. */
 export const paymentWebhook: SignedWebhook<z.infer<typeof paymentEventSchema>> = {
   schema: paymentEventSchema,
-  async handle(context, { storeId, orderId, amountKrw }) {
-    const order = await runOrderRequest(context, storeId, { type: 'payment', orderId, amountKrw });
+  async handle(context, { storeId, ...payment }) {
+    const order = await runOrderRequest(context, storeId, { type: 'payment', ...payment });
     return { state: order.state, refundStatus: order.refund_status };
   },
 };
