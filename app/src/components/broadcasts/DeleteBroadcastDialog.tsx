@@ -1,8 +1,7 @@
 import type { Broadcast } from '@dangol/domain';
 import type { ReactElement } from 'react';
-import { useSellerAction } from '../../hooks/useSellerAction';
 import { useStrings } from '../../hooks/useStrings';
-import { ConfirmDialog, showToast } from '../common';
+import { DestructiveActionDialog } from '../common';
 
 interface DeleteBroadcastDialogProps {
   broadcast: Broadcast;
@@ -10,29 +9,15 @@ interface DeleteBroadcastDialogProps {
 }
 
 export function DeleteBroadcastDialog({ broadcast, onClose }: DeleteBroadcastDialogProps): ReactElement {
-  const { broadcasts: strings, common } = useStrings();
-  const deletion = useSellerAction('deleteBroadcast', { shouldToastError: false });
-
-  async function deleteBroadcast(): Promise<void> {
-    const { isSuccess } = await deletion.run({ broadcastId: broadcast.id });
-    if (!isSuccess) return;
-    onClose();
-    showToast(strings.deleted, 'success');
-  }
-
+  const strings = useStrings().broadcasts;
   return (
-    <ConfirmDialog
-      isVisible
-      isDestructive
-      icon="trash-outline"
+    <DestructiveActionDialog
+      action="deleteBroadcast"
+      input={{ broadcastId: broadcast.id }}
       title={strings.deleteTitle}
       message={strings.deleteMessage(broadcast.title)}
-      confirmLabel={common.delete}
-      isLoading={deletion.isPending}
-      isConfirmDisabled={deletion.isDisabled}
-      error={deletion.errorMessage}
-      onConfirm={() => void deleteBroadcast()}
-      onCancel={onClose}
+      successMessage={strings.deleted}
+      onClose={onClose}
     />
   );
 }

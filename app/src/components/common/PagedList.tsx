@@ -4,7 +4,7 @@ import { spacing } from '../../constants';
 import { useIsOffline } from '../../hooks/useConnection';
 import type { QueryResult } from '../../hooks/useQuery';
 import { useStrings } from '../../hooks/useStrings';
-import { Banner } from './Banner';
+import { QueryErrorBanner } from './QueryErrorBanner';
 import { QueryFallback } from './QueryFallback';
 import { useScreenBottomPadding } from './Screen';
 import { useTheme } from './ThemeProvider';
@@ -51,13 +51,7 @@ export function PagedList<Item extends { id: string }>({
         header || (hasItems && query.errorMessage) ? (
           <>
             {header}
-            {hasItems && query.errorMessage ? (
-              <Banner
-                tone="danger"
-                message={query.errorMessage}
-                action={{ label: common.retry, onPress: query.retry }}
-              />
-            ) : null}
+            {hasItems && <QueryErrorBanner query={query} />}
           </>
         ) : null
       }

@@ -4,15 +4,14 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants';
 import { useStrings } from '../../hooks/useStrings';
-import { AppText, Card } from '../common';
-import { CustomerAvatar } from './CustomerAvatar';
+import { AppText, Avatar, Card } from '../common';
 
 export const CustomerRow = memo(function CustomerRow({ member }: { member: Member }): ReactElement {
   const navigation = useNavigation();
   const { customers } = useStrings();
   return (
     <Card onPress={() => navigation.navigate('CustomerDetail', { memberId: member.id })} style={styles.row}>
-      <CustomerAvatar name={member.name} />
+      <Avatar name={member.name} />
       <View style={styles.texts}>
         <AppText variant="subtitle" numberOfLines={1}>
           {member.name}

@@ -9,7 +9,17 @@ import { useDocument } from '../../hooks/useQuery';
 import { useSellerQuery } from '../../hooks/useSellerQuery';
 import { useServices } from '../../hooks/useServices';
 import { useStrings } from '../../hooks/useStrings';
-import { AppText, Banner, Button, HeroCard, IconButton, ListGroup, ListRow, showToast } from '../common';
+import {
+  AppText,
+  Banner,
+  Button,
+  HeroCard,
+  IconButton,
+  ListGroup,
+  ListRow,
+  QueryErrorBanner,
+  showToast,
+} from '../common';
 
 function Metric({ label, value }: { label: string; value: string }): ReactElement {
   return (
@@ -40,13 +50,7 @@ function ContactRows({ member }: { member: Member }): ReactElement {
 
   return (
     <>
-      {contact.errorMessage ? (
-        <Banner
-          tone="danger"
-          message={contact.errorMessage}
-          action={{ label: common.retry, onPress: contact.retry }}
-        />
-      ) : null}
+      <QueryErrorBanner query={contact} />
       <ListGroup>
         <ListRow
           icon="phone-portrait-outline"

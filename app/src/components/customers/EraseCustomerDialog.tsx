@@ -1,8 +1,7 @@
 import type { Member } from '@dangol/domain';
 import type { ReactElement } from 'react';
-import { useSellerAction } from '../../hooks/useSellerAction';
 import { useStrings } from '../../hooks/useStrings';
-import { ConfirmDialog, showToast } from '../common';
+import { DestructiveActionDialog } from '../common';
 
 export function EraseCustomerDialog({
   member,
@@ -12,28 +11,16 @@ export function EraseCustomerDialog({
   onClose: () => void;
 }): ReactElement {
   const { erase } = useStrings().customers;
-  const eraseRequest = useSellerAction('eraseMember', { shouldToastError: false });
-
-  async function eraseMember(): Promise<void> {
-    const { isSuccess } = await eraseRequest.run({ memberId: member.id });
-    if (!isSuccess) return;
-    onClose();
-    showToast(erase.done);
-  }
-
   return (
-    <ConfirmDialog
+    <DestructiveActionDialog
+      action="eraseMember"
+      input={{ memberId: member.id }}
       isVisible={member.erased_at === null}
-      isDestructive
-      icon="trash-outline"
       title={erase.title(member.name)}
       message={erase.message}
       confirmLabel={erase.confirm}
-      isLoading={eraseRequest.isPending}
-      isConfirmDisabled={eraseRequest.isDisabled}
-      error={eraseRequest.errorMessage}
-      onConfirm={() => void eraseMember()}
-      onCancel={onClose}
+      successMessage={erase.done}
+      onClose={onClose}
     />
   );
 }

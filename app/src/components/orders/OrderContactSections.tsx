@@ -12,8 +12,7 @@ import { useIsOffline } from '../../hooks/useConnection';
 import { useDocument } from '../../hooks/useQuery';
 import { useSellerQuery } from '../../hooks/useSellerQuery';
 import { useLanguage, useStrings } from '../../hooks/useStrings';
-import { Banner, IconButton, ListGroup, ListRow, SectionTitle } from '../common';
-import { CustomerAvatar } from '../customers/CustomerAvatar';
+import { Avatar, IconButton, ListGroup, ListRow, QueryErrorBanner, SectionTitle } from '../common';
 import { AddressSheet } from './AddressSheet';
 import { TrackingSheet } from './TrackingSheet';
 
@@ -45,7 +44,7 @@ export function OrderContactSections({ order }: { order: Order }): ReactElement 
       <SectionTitle title={detail.customerAndPayment} />
       <ListGroup>
         <ListRow
-          leading={<CustomerAvatar name={order.member_name} size={40} />}
+          leading={<Avatar name={order.member_name} size={40} />}
           title={order.member_name || orders.erasedCustomer}
           subtitle={contact.output?.phoneNumber ?? order.phone_masked}
           onPress={() => navigation.navigate('CustomerDetail', { memberId: order.member_id })}
@@ -67,13 +66,7 @@ export function OrderContactSections({ order }: { order: Order }): ReactElement 
       </ListGroup>
 
       <SectionTitle title={detail.shipping} />
-      {contact.errorMessage ? (
-        <Banner
-          tone="danger"
-          message={contact.errorMessage}
-          action={{ label: common.retry, onPress: contact.retry }}
-        />
-      ) : null}
+      <QueryErrorBanner query={contact} />
       <ListGroup>
         <ListRow
           icon="location-outline"

@@ -12,8 +12,7 @@ import { useIsOffline } from '../../hooks/useConnection';
 import { useSellerAction } from '../../hooks/useSellerAction';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useStrings } from '../../hooks/useStrings';
-import { IconTile, ListRow, Pill, RowMenu } from '../common';
-import { StaffAvatar } from './StaffAvatar';
+import { Avatar, IconTile, ListRow, Pill, RowMenu } from '../common';
 
 interface StaffRowProps {
   member: StaffMember;
@@ -25,7 +24,7 @@ export function MemberRow({ member, onRemove }: StaffRowProps): ReactElement {
   const isOffline = useIsOffline();
   return (
     <ListRow
-      leading={<StaffAvatar member={member} />}
+      leading={<Avatar name={member.display_name} size={40} />}
       title={member.display_name}
       subtitle={member.invited_email ?? undefined}
       isSingleLine

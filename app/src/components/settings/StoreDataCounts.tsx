@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, type Tone } from '../../constants';
 import type { QueryState } from '../../hooks/useQuery';
 import { useStrings } from '../../hooks/useStrings';
-import { AppText, Banner, IconTile, Skeleton, type IconName } from '../common';
+import { AppText, IconTile, QueryErrorBanner, Skeleton, type IconName } from '../common';
 
 const COUNTS: readonly {
   name: Exclude<keyof ExportSummary, 'totalRecordCount'>;
@@ -22,15 +22,9 @@ export function StoreDataCounts({
 }: {
   summary: QueryState & { output: ExportSummary | null };
 }): ReactElement {
-  const { common, settings } = useStrings();
+  const { settings } = useStrings();
   if (summary.errorMessage) {
-    return (
-      <Banner
-        tone="danger"
-        message={summary.errorMessage}
-        action={{ label: common.retry, onPress: summary.retry }}
-      />
-    );
+    return <QueryErrorBanner query={summary} />;
   }
   return (
     <View style={styles.grid}>

@@ -14,7 +14,7 @@ interface PlanCheckout {
 
 /** Opens the billing provider's page. Success is announced when the provider's webhook changes the store. */
 export function usePlanCheckout(): PlanCheckout {
-  const strings = useStrings().plans;
+  const { plans: strings, common } = useStrings();
   const { openAuthSession } = useServices();
   const { plan_tier: tier, paid_until: paidUntilMs } = useStore();
   const { run, isPending, isDisabled } = useSellerAction('startPlanCheckout');
@@ -26,10 +26,13 @@ export function usePlanCheckout(): PlanCheckout {
     showToast(strings.planStarted(strings.tierNames[tier]), 'success');
   }, [paidUntilMs, tier, strings]);
 
-  async function start(selectedTier: PaidPlanTier): Promise<void> {
+  async function startCheckout(selectedTier: PaidPlanTier): Promise<void> {
     const result = await run({ tier: selectedTier });
-    if (result.isSuccess) await openAuthSession(result.output.checkoutUrl, PLAN_CHECKOUT_RETURN_URL);
+    if (!result.isSuccess) return;
+    await openAuthSession(result.output.checkoutUrl, PLAN_CHECKOUT_RETURN_URL).catch(() =>
+      showToast(common.errors.unknown, 'error'),
+    );
   }
 
-  return { start, isPending, isDisabled };
+  return { start: startCheckout, isPending, isDisabled };
 }

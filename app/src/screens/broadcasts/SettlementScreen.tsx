@@ -1,6 +1,15 @@
 import { areSettlementTotalsEqual, formatStatementText } from '@dangol/domain';
 import { useState, type ReactElement } from 'react';
-import { Banner, Button, Card, EmptyState, ListGroup, QueryFallback, Screen } from '../../components/common';
+import {
+  Banner,
+  Button,
+  Card,
+  EmptyState,
+  ListGroup,
+  QueryErrorBanner,
+  QueryFallback,
+  Screen,
+} from '../../components/common';
 import { MailStatusRow } from '../../components/settlement/MailStatusRow';
 import { NetSalesCard } from '../../components/settlement/NetSalesCard';
 import { ProductSalesSection } from '../../components/settlement/ProductSalesSection';
@@ -98,13 +107,7 @@ export function SettlementScreen({ navigation, route }: StackScreenProps<'Settle
         )
       }
     >
-      {failedQuery?.errorMessage ? (
-        <Banner
-          tone="danger"
-          message={failedQuery.errorMessage}
-          action={{ label: common.retry, onPress: failedQuery.retry }}
-        />
-      ) : null}
+      <QueryErrorBanner query={failedQuery} />
       {!currentStatement && (isOffline || failedQuery) && (
         <Banner tone="neutral" message={strings.showingStatement} />
       )}

@@ -5,7 +5,7 @@ import { AccountChoiceSheet } from '../../components/channels/AccountChoiceSheet
 import { ChannelCard } from '../../components/channels/ChannelCard';
 import { ChannelDetailsSheet } from '../../components/channels/ChannelDetailsSheet';
 import { InstagramConnectSheet } from '../../components/channels/InstagramConnectSheet';
-import { Banner, QueryFallback, Screen, SectionTitle } from '../../components/common';
+import { Banner, QueryErrorBanner, QueryFallback, Screen, SectionTitle } from '../../components/common';
 import { useChannelConnection } from '../../hooks/channels/useChannelConnection';
 import { useChannelOverview } from '../../hooks/channels/useChannelOverview';
 import { useIsOffline } from '../../hooks/useConnection';
@@ -15,7 +15,7 @@ import { useStrings } from '../../hooks/useStrings';
 const VIDEO_KINDS: ChannelKind[] = ['store', 'video_a', 'video_b', 'video_c'];
 
 export function ChannelsScreen(): ReactElement {
-  const { channels: strings, common } = useStrings();
+  const strings = useStrings().channels;
   const navigation = useNavigation();
   const isOwner = useIsOwner();
   const isOffline = useIsOffline();
@@ -50,13 +50,7 @@ export function ChannelsScreen(): ReactElement {
     <Screen title={strings.title} subtitle={strings.subtitle} cachedAtMs={query.cachedAtMs}>
       {isLoaded ? (
         <>
-          {query.errorMessage ? (
-            <Banner
-              tone="danger"
-              message={query.errorMessage}
-              action={{ label: common.retry, onPress: query.retry }}
-            />
-          ) : null}
+          <QueryErrorBanner query={query} />
           {!isOwner && <Banner icon="lock-closed-outline" message={strings.staffNotice} />}
           <SectionTitle title={strings.videoSection} />
           {VIDEO_KINDS.map(renderCard)}

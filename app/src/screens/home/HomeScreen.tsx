@@ -1,6 +1,6 @@
 import { MINUTE_MS, toSeoulCalendarDate } from '@dangol/domain';
 import type { ReactElement } from 'react';
-import { Banner, QueryFallback, Screen, SectionTitle } from '../../components/common';
+import { QueryErrorBanner, QueryFallback, Screen, SectionTitle } from '../../components/common';
 import { BroadcastHero } from '../../components/home/BroadcastHero';
 import { OrderActionCounts } from '../../components/home/OrderActionCounts';
 import { RevenueChart, SalesSkeleton, TodayMetrics } from '../../components/home/SalesOverview';
@@ -56,14 +56,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
     >
       <StoreStatusBanner nowMs={nowMs} />
       <BroadcastHero nowMs={nowMs} />
-      {failedQuery?.errorMessage && (
-        <Banner
-          tone="danger"
-          title={strings.common.loadFailed}
-          message={failedQuery.errorMessage}
-          action={{ label: strings.common.retry, onPress: failedQuery.retry }}
-        />
-      )}
+      <QueryErrorBanner query={failedQuery} title={strings.common.loadFailed} />
       {renderSales()}
       <ShareStoreRow />
     </Screen>

@@ -1,6 +1,6 @@
 import { getSuggestedTier, PLAN_TIERS, type PaidPlanTier, type PlanTier } from '@dangol/domain';
 import { useState, type ReactElement } from 'react';
-import { Banner, Button, Screen, SectionTitle } from '../../components/common';
+import { Banner, Button, QueryErrorBanner, Screen, SectionTitle } from '../../components/common';
 import { CurrentPlanCard } from '../../components/plans/CurrentPlanCard';
 import { StopRenewalButton } from '../../components/plans/StopRenewalButton';
 import { TierOption } from '../../components/plans/TierOption';
@@ -12,7 +12,7 @@ import { useStore } from '../../hooks/useSession';
 import { useStrings } from '../../hooks/useStrings';
 
 export function PlansScreen(): ReactElement {
-  const { plans: strings, common } = useStrings();
+  const strings = useStrings().plans;
   const store = useStore();
   const isOffline = useIsOffline();
   const overview = usePlanOverview();
@@ -54,14 +54,7 @@ export function PlansScreen(): ReactElement {
     >
       <CurrentPlanCard {...overview} />
       <SectionTitle title={strings.choosePlan} />
-      {priceQuery.errorMessage && (
-        <Banner
-          tone="danger"
-          title={strings.pricesFailed}
-          message={priceQuery.errorMessage}
-          action={{ label: common.retry, onPress: priceQuery.retry }}
-        />
-      )}
+      <QueryErrorBanner query={priceQuery} title={strings.pricesFailed} />
       {PLAN_TIERS.map((tier) => (
         <TierOption
           key={tier}

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { ListGroup, ListRow, Pill, Screen, SectionTitle } from '../../components/common';
+import { Avatar, ListGroup, ListRow, Pill, Screen, SectionTitle } from '../../components/common';
 import { AccountGroup } from '../../components/settings/AccountGroup';
 import { LanguageSheet } from '../../components/settings/LanguageSheet';
 import { OwnerSettings } from '../../components/settings/OwnerSettings';
-import { StaffAvatar } from '../../components/settings/StaffAvatar';
 import { StoreSummaryCard } from '../../components/settings/StoreSummaryCard';
 import { useSessionUser, useStaffMember } from '../../hooks/useSession';
 import { useLanguage, useStrings } from '../../hooks/useStrings';
@@ -22,7 +21,7 @@ export function SettingsScreen(): ReactElement {
       <SectionTitle title={settings.account.title} />
       <ListGroup>
         <ListRow
-          leading={<StaffAvatar member={member} />}
+          leading={<Avatar name={member.display_name} size={40} />}
           title={member.display_name}
           subtitle={email ?? settings.account.signedInAs(null)}
           isSingleLine

@@ -1,11 +1,11 @@
 import type { SentStaffInvite, StaffMember } from '@dangol/domain';
 import { useState, type ReactElement } from 'react';
 import {
-  Banner,
   Button,
   EmptyState,
   FormSection,
   ListGroup,
+  QueryErrorBanner,
   QueryFallback,
   Screen,
   SectionTitle,
@@ -19,7 +19,7 @@ import { useQuery } from '../../hooks/useQuery';
 import { useStrings } from '../../hooks/useStrings';
 
 export function StaffScreen(): ReactElement {
-  const { common, staff } = useStrings();
+  const { staff } = useStrings();
   const isOffline = useIsOffline();
   const query = useQuery({ collection: 'staff_members' });
   const [inviteSheet, setInviteSheet] = useState<{ sentInvite: SentStaffInvite | null } | null>(null);
@@ -46,13 +46,7 @@ export function StaffScreen(): ReactElement {
     >
       {hasStaff ? (
         <>
-          {query.errorMessage ? (
-            <Banner
-              tone="danger"
-              message={query.errorMessage}
-              action={{ label: common.retry, onPress: query.retry }}
-            />
-          ) : null}
+          <QueryErrorBanner query={query} />
           <SectionTitle title={staff.members(members.length)} />
           <ListGroup>
             {members.map((member) => (

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, tones, type Tone } from '../../constants';
-import { AppText, IconTile } from '../common';
+import { AppText } from './AppText';
+import { IconTile } from './IconTile';
 
 const AVATAR_TONES: readonly Tone[] = ['violet', 'pink', 'info', 'success', 'accent'];
 
-/** The customer's initial on a tint that follows from their name. An erased customer has no name. */
-export function CustomerAvatar({ name, size = 44 }: { name: string; size?: number }): ReactElement {
+/** A person's initial on a tint that follows from their name. An erased customer has no name. */
+export function Avatar({ name, size = 44 }: { name: string; size?: number }): ReactElement {
   const characters = Array.from(name);
   if (characters.length === 0) return <IconTile icon="person-outline" tone="neutral" size={size} isRound />;
   const nameHash = characters.reduce((sum, character) => sum + character.charCodeAt(0), 0);
