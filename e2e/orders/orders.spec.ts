@@ -44,30 +44,30 @@ test('400 orders go from pending to shipped in at most 20 taps, and one cancelle
   const cancelledOrder = orders[250]!;
   const page = await openApp({ user: owner, path: '/home' });
   let tapCount = 0;
-  async function tap(target: Locator): Promise<void> {
+  async function tapTarget(target: Locator): Promise<void> {
     tapCount += 1;
     await target.click();
   }
 
-  await tap(page.getByRole('tab', { name: 'Orders' }));
-  await tap(page.getByRole('tab', { name: 'Pending 400' }));
-  await tap(page.getByRole('button', { name: 'Mark all paid' }));
+  await tapTarget(page.getByRole('tab', { name: 'Orders' }));
+  await tapTarget(page.getByRole('tab', { name: 'Pending 400' }));
+  await tapTarget(page.getByRole('button', { name: 'Mark all paid' }));
   await expect(page.getByRole('button', { name: 'Mark 400 orders paid' })).toBeVisible();
   await backend.callAction(staff, 'transitionOrders', {
     orderIds: [cancelledOrder.id],
     toState: 'cancelled',
   });
-  await tap(page.getByRole('button', { name: 'Mark 400 orders paid' }));
+  await tapTarget(page.getByRole('button', { name: 'Mark 400 orders paid' }));
   await expect(page.getByRole('dialog')).toContainText(`#${cancelledOrder.number}`);
   await expect(page.getByRole('dialog')).toContainText('This order was cancelled.');
-  await tap(page.getByRole('button', { name: 'Done' }));
-  await tap(page.getByRole('tab', { name: 'Paid 399' }));
-  await tap(page.getByRole('button', { name: 'Confirm all' }));
-  await tap(page.getByRole('button', { name: 'Confirm 399 orders' }));
+  await tapTarget(page.getByRole('button', { name: 'Done' }));
+  await tapTarget(page.getByRole('tab', { name: 'Paid 399' }));
+  await tapTarget(page.getByRole('button', { name: 'Confirm all' }));
+  await tapTarget(page.getByRole('button', { name: 'Confirm 399 orders' }));
   await expect(page.getByText('399 orders confirmed')).toBeVisible();
-  await tap(page.getByRole('tab', { name: 'Confirmed 399' }));
-  await tap(page.getByRole('button', { name: 'Ship all' }));
-  await tap(page.getByRole('button', { name: 'Ship 399 orders' }));
+  await tapTarget(page.getByRole('tab', { name: 'Confirmed 399' }));
+  await tapTarget(page.getByRole('button', { name: 'Ship all' }));
+  await tapTarget(page.getByRole('button', { name: 'Ship 399 orders' }));
 
   await expect(page.getByRole('tab', { name: 'Shipped 399' })).toBeVisible();
   expect((await findDocument(backend.context, 'orders', cancelledOrder.id))?.state).toBe('cancelled');

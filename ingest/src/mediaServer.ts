@@ -93,7 +93,7 @@ export async function startMediaServer(
     };
   }
 
-  async function stop(): Promise<void> {
+  async function stopMediaServer(): Promise<void> {
     child.kill('SIGINT');
     await exited;
   }
@@ -101,7 +101,7 @@ export async function startMediaServer(
   const deadlineMs = Date.now() + START_TIMEOUT_MS;
   while (!(await listConnections().catch(() => null))) {
     if (child.exitCode !== null || Date.now() > deadlineMs) {
-      await stop();
+      await stopMediaServer();
       throw new Error(`MediaMTX did not start: exitCode=${child.exitCode}, rtmpPort=${rtmpPort}`);
     }
     await delay(START_POLL_INTERVAL_MS);
@@ -110,7 +110,7 @@ export async function startMediaServer(
   return {
     listConnections,
     exited,
-    stop,
+    stop: stopMediaServer,
     getSourceUrl: (broadcastId) => `rtmp://${sourceHost}:${rtmpPort}/live/${broadcastId}?${readerQuery}`,
     async disconnect(connectionId) {
       await callApi('POST', `kick/${connectionId}`);

@@ -72,11 +72,11 @@ export async function startSupervisor(settings: IngestSettings, log: Log): Promi
     await Promise.all(loops);
   });
 
-  async function stop(): Promise<void> {
+  async function stopSupervisor(): Promise<void> {
     abortController.abort();
     await mediaServer.stop();
     await stopped;
   }
 
-  return { stopped, stop };
+  return { stopped, stop: stopSupervisor };
 }

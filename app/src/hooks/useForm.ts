@@ -73,14 +73,14 @@ export function useForm<Values extends object, Code extends string>({
     setServerErrorCode(null);
   }
 
-  function reset(nextValues: Values = initialValues): void {
+  function resetForm(nextValues: Values = initialValues): void {
     setSavedValues(nextValues);
     setValues(nextValues);
     setHasSubmitted(false);
     setServerErrorCode(null);
   }
 
-  function submit(): void {
+  function submitForm(): void {
     if (isSubmitting) return;
     setHasSubmitted(true);
     if (invalidFields.length > 0) {
@@ -108,9 +108,9 @@ export function useForm<Values extends object, Code extends string>({
     isDirty: JSON.stringify(values) !== JSON.stringify(savedValues),
     isSubmitting,
     submitError: shownErrors.length > 0 ? strings.common.checkFields : serverMessage,
-    submit,
+    submit: submitForm,
     setValue,
-    reset,
+    reset: resetForm,
     getTextFieldProps: (name) => ({
       value: values[name] as string,
       onChangeText: (text) => setValue(name, text as Values[typeof name]),

@@ -106,14 +106,14 @@ export function useMediaUpload({
       );
   }
 
-  function remove(itemId: string): void {
+  function removeItem(itemId: string): void {
     abortControllers.get(itemId)?.abort();
     setItems((currentItems) => currentItems.filter(({ id }) => id !== itemId));
   }
 
-  async function pick(source: MediaSource): Promise<void> {
+  async function pickItems(source: MediaSource): Promise<void> {
     const files = await picker.pickFiles(source, Math.max(1, maxCount - items.length));
-    if (maxCount === 1 && files.length > 0) items.forEach(({ id }) => remove(id));
+    if (maxCount === 1 && files.length > 0) items.forEach(({ id }) => removeItem(id));
     for (const file of files) {
       const item: MediaItem = {
         id: createClientId(),
@@ -128,12 +128,12 @@ export function useMediaUpload({
     }
   }
 
-  function retry(itemId: string): void {
+  function retryItem(itemId: string): void {
     const file = items.find(({ id }) => id === itemId)?.file;
     if (file) startUpload(itemId, file);
   }
 
-  function move(itemId: string, toIndex: number): void {
+  function moveItem(itemId: string, toIndex: number): void {
     setItems((currentItems) => {
       const otherItems = currentItems.filter(({ id }) => id !== itemId);
       return [
@@ -144,7 +144,7 @@ export function useMediaUpload({
     });
   }
 
-  function reset(nextUrls: readonly string[] = []): void {
+  function resetItems(nextUrls: readonly string[] = []): void {
     abortControllers.forEach((controller) => controller.abort());
     setSavedUrls(nextUrls);
     setItems(nextUrls.map(createStoredItem));
@@ -162,10 +162,10 @@ export function useMediaUpload({
     isDirty: isIncomplete || urls.join() !== savedUrls.join(),
     uploadErrorMessage: errorCode ? getErrorMessage(strings, errorCode) : null,
     pickerIssue: picker.issue,
-    pick,
-    remove,
-    retry,
-    move,
-    reset,
+    pick: pickItems,
+    remove: removeItem,
+    retry: retryItem,
+    move: moveItem,
+    reset: resetItems,
   };
 }

@@ -59,7 +59,7 @@ export function useSellerAction<Name extends SellerActionName>(
     return { isSuccess: false, errorCode: code, errorMessage };
   }
 
-  function run(input: SellerActionInput<Name>): Promise<ActionResult<SellerActionOutput<Name>>> {
+  function runAction(input: SellerActionInput<Name>): Promise<ActionResult<SellerActionOutput<Name>>> {
     setErrorCode(null);
     setPendingCount((count) => count + 1);
     return callAction(name, input, { timeoutMs })
@@ -68,7 +68,7 @@ export function useSellerAction<Name extends SellerActionName>(
   }
 
   return {
-    run,
+    run: runAction,
     isPending: pendingCount > 0,
     isDisabled: pendingCount > 0 || isOffline,
     errorMessage: errorCode && getErrorMessage(strings, errorCode),

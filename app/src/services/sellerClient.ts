@@ -60,7 +60,7 @@ export function createSellerClient(functions: Functions): SellerClient {
     clockOffsetMs = offsetMs;
   }
 
-  async function call<Name extends SellerActionName>(
+  async function callAction<Name extends SellerActionName>(
     name: Name,
     storeId: string | null,
     input: SellerActionInput<Name>,
@@ -92,5 +92,5 @@ export function createSellerClient(functions: Functions): SellerClient {
     }
   }
 
-  return { call, getServerNowMs: () => Date.now() + clockOffsetMs };
+  return { call: callAction, getServerNowMs: () => Date.now() + clockOffsetMs };
 }

@@ -89,7 +89,7 @@ export function createFakeIdentityServer(): FakeIdentityServer {
   let claimOverrides: JWTPayload = {};
   const routes = new Hono();
 
-  function authorize(
+  function authorizeAccount(
     provider: IdentityProviderName,
     request: FormFields,
     { email, name = '' }: FormFields,
@@ -108,7 +108,7 @@ export function createFakeIdentityServer(): FakeIdentityServer {
     routes.post(`/${provider}/authorize`, async (route) => {
       const request = route.req.query();
       const { redirect_uri: redirectUri = '', state = '' } = request;
-      const fields = { ...authorize(provider, request, await parseForm(route.req.raw)), state };
+      const fields = { ...authorizeAccount(provider, request, await parseForm(route.req.raw)), state };
       if (request.response_mode === 'form_post') return route.html(renderFormPost(redirectUri, fields));
       return route.redirect(`${redirectUri}?${new URLSearchParams(fields)}`, 303);
     });

@@ -8,7 +8,7 @@ import { calculatePointsUsed, calculateSalesByProduct, calculateSalesOverTime } 
 
 const PROPERTY_OPTIONS = { seed: 20270110, numRuns: 200 };
 
-function sum(values: number[]): number {
+function sumValues(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
@@ -37,7 +37,7 @@ const ordersArbitrary = fc.array(
       created_at: fc.integer({ min: -MINUTE_MS, max: 3 * HOUR_MS }),
     })
     .map(({ pointBalance, ...order }): StatementOrder => {
-      const subtotalKrw = sum(order.items.map((item) => item.qty * item.unit_krw));
+      const subtotalKrw = sumValues(order.items.map((item) => item.qty * item.unit_krw));
       const pointsUsed = Math.min(pointBalance, subtotalKrw);
       return { ...order, points_used: pointsUsed, total_krw: subtotalKrw - pointsUsed };
     }),
@@ -62,7 +62,7 @@ describe('calculateSettlement', () => {
   it('takes no commission from any set of orders', () => {
     const property = fc.property(ordersArbitrary, (orders) => {
       const keptOrders = orders.filter((order) => order.state !== 'cancelled');
-      expect(calculateSettlement(orders).net_krw).toBe(sum(keptOrders.map((order) => order.total_krw)));
+      expect(calculateSettlement(orders).net_krw).toBe(sumValues(keptOrders.map((order) => order.total_krw)));
     });
     fc.assert(property, PROPERTY_OPTIONS);
   });
@@ -86,7 +86,9 @@ describe('calculateSalesOverTime', () => {
   it('adds up to net in at most 24 intervals, for any duration', () => {
     const property = fc.property(ordersArbitrary, fc.nat(100 * HOUR_MS), (orders, durationMs) => {
       const intervals = calculateSalesOverTime(orders, 0, durationMs);
-      expect(sum(intervals.map((interval) => interval.net_krw))).toBe(calculateSettlement(orders).net_krw);
+      expect(sumValues(intervals.map((interval) => interval.net_krw))).toBe(
+        calculateSettlement(orders).net_krw,
+      );
       expect(intervals.length).toBeLessThanOrEqual(24);
     });
     fc.assert(property, PROPERTY_OPTIONS);
@@ -109,7 +111,7 @@ describe('calculateSalesByProduct', () => {
 
   it('adds up to net once points are taken off', () => {
     const property = fc.property(ordersArbitrary, (orders) => {
-      const salesKrw = sum(calculateSalesByProduct(orders).map((product) => product.sales_krw));
+      const salesKrw = sumValues(calculateSalesByProduct(orders).map((product) => product.sales_krw));
       expect(salesKrw - calculatePointsUsed(orders)).toBe(calculateSettlement(orders).net_krw);
     });
     fc.assert(property, PROPERTY_OPTIONS);

@@ -12,7 +12,7 @@ import { createTestServer, type TestServer } from '../../test/createTestServer';
 const ACCOUNT = { name: 'Mina', email: 'mina@minishop.example' };
 
 /** Submits the identity page's form, and returns the fields that the browser would bring to the callback. */
-async function authorize(
+async function authorizeAccount(
   authorizationUrl: string,
   form: Record<string, string> = ACCOUNT,
 ): Promise<URLSearchParams> {
@@ -45,7 +45,7 @@ async function signInUntilRedirect(
   form?: Record<string, string>,
 ) {
   const { authorizationUrl, secret } = await server.callAction(null, 'startProviderSignIn', { provider });
-  const returned = await callBack(server, provider, await authorize(authorizationUrl, form));
+  const returned = await callBack(server, provider, await authorizeAccount(authorizationUrl, form));
   return { returned, finishInput: { exchangeCode: returned.code ?? '', secret } };
 }
 
@@ -100,9 +100,9 @@ describe('the callback', () => {
   it('refuses a state that was already used', async () => {
     const server = await createTestServer();
     const { authorizationUrl } = await server.callAction(null, 'startProviderSignIn', { provider: 'google' });
-    await callBack(server, 'google', await authorize(authorizationUrl));
+    await callBack(server, 'google', await authorizeAccount(authorizationUrl));
 
-    expect(await callBack(server, 'google', await authorize(authorizationUrl))).toEqual({
+    expect(await callBack(server, 'google', await authorizeAccount(authorizationUrl))).toEqual({
       error: 'sign_in_expired',
     });
   });
@@ -112,7 +112,7 @@ describe('the callback', () => {
     const { authorizationUrl } = await server.callAction(null, 'startProviderSignIn', { provider: 'google' });
     server.clock.advance(AUTHORIZATION_LIFETIME_MS);
 
-    expect(await callBack(server, 'google', await authorize(authorizationUrl))).toEqual({
+    expect(await callBack(server, 'google', await authorizeAccount(authorizationUrl))).toEqual({
       error: 'sign_in_expired',
     });
   });
@@ -121,7 +121,7 @@ describe('the callback', () => {
     const server = await createTestServer();
     const { authorizationUrl } = await server.callAction(null, 'startProviderSignIn', { provider: 'google' });
 
-    expect(await callBack(server, 'apple', await authorize(authorizationUrl))).toEqual({
+    expect(await callBack(server, 'apple', await authorizeAccount(authorizationUrl))).toEqual({
       error: 'sign_in_expired',
     });
   });

@@ -16,7 +16,7 @@ const PAGES = [
 async function setUpStore() {
   const server = await createTestServer();
   const { store, owner, staff } = await insertStore(server.context);
-  async function connect(kind: SocialChatKind, decision?: 'partial') {
+  async function connectPlatform(kind: SocialChatKind, decision?: 'partial') {
     const { connectionCode } = await giveConsent(server, owner, kind, decision);
     return {
       connectionCode,
@@ -25,7 +25,7 @@ async function setUpStore() {
   }
   const getChannel = (kind: SocialChatKind) =>
     findDocument(server.context, 'channels', getChannelId(store.id, kind));
-  return { ...server, server, owner, staff, connect, getChannel };
+  return { ...server, server, owner, staff, connect: connectPlatform, getChannel };
 }
 
 describe.each(SOCIAL_CHAT_KINDS)('connecting %s', (kind) => {

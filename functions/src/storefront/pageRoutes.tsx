@@ -33,71 +33,83 @@ export function createPageRoutes(
   const mainPageCache = createOneSecondCache<MainSection[]>(context.clock);
   const routes = new Hono<StoreEnv>();
 
-  function render(route: StoreRoute, page: Child, status?: 404 | 410 | 500): Response | Promise<Response> {
+  function renderPageResponse(
+    route: StoreRoute,
+    page: Child,
+    status?: 404 | 410 | 500,
+  ): Response | Promise<Response> {
     return renderView(context, route, route.env, page, status);
   }
 
   routes.onError((error, route) => {
     const { code } = toRequestError(error);
     // The join page reloads when it is done, which brings the buyer to the page they asked for.
-    if (code === 'unauthenticated') return render(route, <JoinPage inviteCode={trackInviteCode(route)} />);
-    return code === 'not_found' ? render(route, <NotFoundPage />, 404) : render(route, <ErrorPage />, 500);
+    if (code === 'unauthenticated')
+      return renderPageResponse(route, <JoinPage inviteCode={trackInviteCode(route)} />);
+    return code === 'not_found'
+      ? renderPageResponse(route, <NotFoundPage />, 404)
+      : renderPageResponse(route, <ErrorPage />, 500);
   });
 
-  routes.get('/policy', (route) => render(route, <PolicyPage />));
+  routes.get('/policy', (route) => renderPageResponse(route, <PolicyPage />));
 
   routes.use(async (route, next) =>
-    route.env.store.deletion_requested_at === null ? next() : render(route, <ClosedStorePage />, 410),
+    route.env.store.deletion_requested_at === null
+      ? next()
+      : renderPageResponse(route, <ClosedStorePage />, 410),
   );
 
   routes.get('/', async (route) => {
     const { store } = route.env;
     const sections = await mainPageCache(store.id, () => loadMainPage(context, store));
-    return render(route, <MainPage sections={sections} />);
+    return renderPageResponse(route, <MainPage sections={sections} />);
   });
 
   routes.get('/products', async (route) => {
     const afterId = documentIdSchema.safeParse(route.req.query('after')).data ?? null;
     const productPage = await loadProductPage(context, route.env.store.id, PRODUCT_PAGE_SIZE, afterId);
-    return render(route, <ProductListPage {...productPage} />);
+    return renderPageResponse(route, <ProductListPage {...productPage} />);
   });
 
   routes.get('/products/:id', async (route) => {
     const [product] = await listPublicProducts(context, route.env.store.id, [getPathId(route)]);
     return product
-      ? render(route, <ProductDetailPage product={product} />)
-      : render(route, <NotFoundPage />, 404);
+      ? renderPageResponse(route, <ProductDetailPage product={product} />)
+      : renderPageResponse(route, <NotFoundPage />, 404);
   });
 
   routes.get('/clips/:id', async (route) => {
     const clip = await getStoreDocument(context, 'short_clips', route.env.store.id, getPathId(route));
     const products = await listPublicProducts(context, clip.store_id, clip.product_ids);
-    return render(route, <ClipPage clip={clip} products={products} />);
+    return renderPageResponse(route, <ClipPage clip={clip} products={products} />);
   });
 
   routes.get('/live/:id', async (route) => {
     const { broadcast, featuredProducts } = await getFeaturedBroadcast(route.env.store.id, getPathId(route));
-    if (broadcast.state === 'live') return render(route, <LivePage broadcast={broadcast} />);
-    return render(route, <BroadcastPage broadcast={broadcast} featuredProducts={featuredProducts} />);
+    if (broadcast.state === 'live') return renderPageResponse(route, <LivePage broadcast={broadcast} />);
+    return renderPageResponse(
+      route,
+      <BroadcastPage broadcast={broadcast} featuredProducts={featuredProducts} />,
+    );
   });
 
   routes.get('/join', async (route) => {
     if (await findSessionMember(context, route)) return route.redirect(`${route.env.basePath}/`);
-    return render(route, <JoinPage inviteCode={trackInviteCode(route)} />);
+    return renderPageResponse(route, <JoinPage inviteCode={trackInviteCode(route)} />);
   });
 
   routes.get('/me', async (route) => {
     const member = await requireSessionMember(context, route);
     const orders = await listMemberOrders(context, member, parseWholeNumber(route.req.query('before') ?? ''));
-    return render(route, <MemberPage member={member} orders={orders} />);
+    return renderPageResponse(route, <MemberPage member={member} orders={orders} />);
   });
 
   routes.get('/orders/:id', async (route) => {
     const order = await getMemberOrder(context, await requireSessionMember(context, route), getPathId(route));
     const address =
       order.address_enc === null ? null : decryptJson<ShippingAddress>(context, order.address_enc);
-    return render(route, <OrderPage order={order} address={address} />);
+    return renderPageResponse(route, <OrderPage order={order} address={address} />);
   });
 
-  return routes.all('*', (route) => render(route, <NotFoundPage />, 404));
+  return routes.all('*', (route) => renderPageResponse(route, <NotFoundPage />, 404));
 }

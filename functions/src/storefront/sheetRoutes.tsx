@@ -25,20 +25,20 @@ export function createSheetRoutes(
 ): Hono<StoreEnv> {
   const routes = new Hono<StoreEnv>();
 
-  function render(route: StoreRoute, fragment: Child): Response | Promise<Response> {
+  function renderFragment(route: StoreRoute, fragment: Child): Response | Promise<Response> {
     return renderView(context, route, route.env, fragment);
   }
 
   function renderUnavailable(route: StoreRoute, message: string): Response | Promise<Response> {
     const title = getRouteStrings(route).checkout.unavailableTitle;
-    return render(route, <NoticeSheet icon="bag" title={title} message={message} />);
+    return renderFragment(route, <NoticeSheet icon="bag" title={title} message={message} />);
   }
 
   routes.onError((error, route) => {
     if (!(error instanceof RequestError && error.code === 'unauthenticated'))
       return createJsonErrorResponse(error);
     // The join form reloads the sheet when it is done, which brings the buyer to what they asked for.
-    return render(
+    return renderFragment(
       route,
       <TitledSheet title={getRouteStrings(route).join.title}>
         <JoinForm inviteCode={trackInviteCode(route)} />
@@ -54,7 +54,7 @@ export function createSheetRoutes(
 
   routes.get('/featured/:id', async (route) => {
     const { broadcast, featuredProducts } = await getFeaturedBroadcast(route.env.store.id, getPathId(route));
-    return render(
+    return renderFragment(
       route,
       <TitledSheet title={getRouteStrings(route).live.featuredTitle}>
         <ProductRows items={featuredProducts} pinnedId={broadcast.pinned_product_id} />
@@ -69,7 +69,7 @@ export function createSheetRoutes(
     if (!product) return renderUnavailable(route, errors.product_unavailable);
     if (getPayMethods(store).length === 0) return renderUnavailable(route, checkout.noPayMethod);
     if (product.status === 'sold_out') {
-      return render(
+      return renderFragment(
         route,
         <NoticeSheet icon="bag" title={common.soldOut} message={checkout.soldOutMessage} />,
       );
@@ -77,7 +77,7 @@ export function createSheetRoutes(
     const member = await requireSessionMember(context, route);
     const savedAddress =
       member.address_enc === null ? null : decryptJson<ShippingAddress>(context, member.address_enc);
-    return render(
+    return renderFragment(
       route,
       <TitledSheet title={checkout.title}>
         <CheckoutForm product={product} member={member} savedAddress={savedAddress} />
@@ -87,13 +87,13 @@ export function createSheetRoutes(
 
   routes.get('/orders/:id', async (route) => {
     const order = await getMemberOrder(context, await requireSessionMember(context, route), getPathId(route));
-    return render(route, <OrderPlacedSheet order={order} />);
+    return renderFragment(route, <OrderPlacedSheet order={order} />);
   });
 
   routes.get('/welcome', async (route) => {
     const member = await requireSessionMember(context, route);
     const { join } = getRouteStrings(route);
-    return render(
+    return renderFragment(
       route,
       <NoticeSheet icon="heart" title={join.welcome(member.name)} message={join.welcomeMessage} />,
     );

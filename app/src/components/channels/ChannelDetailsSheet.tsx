@@ -77,7 +77,7 @@ export function ChannelDetailsSheet({
   const [isConfirming, setIsConfirming] = useState(false);
   const name = common.channelNames[kind];
 
-  async function disconnect(): Promise<void> {
+  async function confirmDisconnection(): Promise<void> {
     if (!(await disconnection.run({ kind })).isSuccess) return;
     onClose();
     showToast(strings.disconnected(name));
@@ -128,7 +128,7 @@ export function ChannelDetailsSheet({
           isLoading={disconnection.isPending}
           isConfirmDisabled={isOffline}
           error={disconnection.errorMessage}
-          onConfirm={() => void disconnect()}
+          onConfirm={() => void confirmDisconnection()}
           onCancel={cancelDisconnection}
         />
       }

@@ -64,7 +64,7 @@ export function InviteRow({
   const email = member.invited_email ?? '';
   const { isDisabled } = resendInvite;
 
-  async function resend(): Promise<void> {
+  async function sendInviteAgain(): Promise<void> {
     const result = await resendInvite.run({ staffMemberId: member.id });
     if (result.isSuccess) onResent(result.output);
   }
@@ -89,7 +89,12 @@ export function InviteRow({
           <RowMenu
             label={staff.optionsFor(email)}
             items={[
-              { label: staff.resend, icon: 'paper-plane-outline', isDisabled, onSelect: () => void resend() },
+              {
+                label: staff.resend,
+                icon: 'paper-plane-outline',
+                isDisabled,
+                onSelect: () => void sendInviteAgain(),
+              },
               {
                 label: staff.withdraw,
                 icon: 'close-circle-outline',

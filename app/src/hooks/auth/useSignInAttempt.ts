@@ -45,7 +45,7 @@ export function useSignInAttempt(): SignInAttempt {
     return step().finally(restartSlowTimer);
   }
 
-  function start(task: (controls: AttemptControls) => Promise<void>): void {
+  function startAttempt(task: (controls: AttemptControls) => Promise<void>): void {
     latestAttemptId.current += 1;
     const attemptId = latestAttemptId.current;
     const isSuperseded = (): boolean => attemptId !== latestAttemptId.current;
@@ -71,7 +71,7 @@ export function useSignInAttempt(): SignInAttempt {
     isPending: status !== 'idle',
     isSlow: status === 'slow',
     errorCode,
-    start,
+    start: startAttempt,
     clearError: () => setErrorCode(null),
   };
 }

@@ -44,7 +44,7 @@ export function useStockDraft(product: Product): StockDraft {
     setDeltasByVariantId((deltas) => new Map(deltas).set(variantId, stockDelta));
   }
 
-  async function save(): Promise<boolean> {
+  async function saveStock(): Promise<boolean> {
     for (const { variantId, stockDelta } of changedRows) {
       const { isSuccess } = await adjustAction.run({ productId: product.id, variantId, stockDelta });
       if (!isSuccess) return false;
@@ -56,7 +56,7 @@ export function useStockDraft(product: Product): StockDraft {
   return {
     rows,
     setStock: (row, stock) => setDelta(row.variantId, Math.min(MAX_STOCK, Math.max(0, stock)) - row.stock),
-    save,
+    save: saveStock,
     isSaving: adjustAction.isPending,
     canSave: changedRows.length > 0 && !adjustAction.isDisabled,
     errorMessage: adjustAction.errorMessage,

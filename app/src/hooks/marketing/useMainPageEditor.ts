@@ -31,7 +31,7 @@ export function useMainPageEditor(onSaved: () => void): MainPageEditor {
   const storedSections = [...query.documents].sort((left, right) => left.position - right.position);
   const sections = editedSections ?? storedSections;
 
-  function submit(): void {
+  function submitSections(): void {
     setErrorCode(null);
     setIsSubmitting(true);
     void saveMainPageSections(firestore, sections)
@@ -50,7 +50,12 @@ export function useMainPageEditor(onSaved: () => void): MainPageEditor {
   return {
     query,
     sections,
-    form: { isDirty, isSubmitting, submitError: errorCode && getErrorMessage(strings, errorCode), submit },
+    form: {
+      isDirty,
+      isSubmitting,
+      submitError: errorCode && getErrorMessage(strings, errorCode),
+      submit: submitSections,
+    },
     moveSection(fromIndex, toIndex) {
       const movedSections = [...sections];
       movedSections.splice(toIndex, 0, ...movedSections.splice(fromIndex, 1));

@@ -31,7 +31,7 @@ export function useBulkTransition(onFinished: () => void): BulkTransition {
   const strings = useStrings();
   const [step, setStep] = useState<BulkStep | null>(null);
 
-  function start(toState: TargetState, getOrders: () => Promise<Order[]>): void {
+  function prepareTransition(toState: TargetState, getOrders: () => Promise<Order[]>): void {
     const preparingStep: BulkStep = { toState, phase: 'preparing' };
     function finishPreparing(nextStep: BulkStep | null): void {
       setStep((currentStep) => (currentStep === preparingStep ? nextStep : currentStep));
@@ -75,16 +75,16 @@ export function useBulkTransition(onFinished: () => void): BulkTransition {
     }
   }
 
-  function run(): void {
+  function confirmTransition(): void {
     if (step?.phase === 'confirming') void transitionOrders(step.toState, step.orders, EMPTY_OUTCOME);
     if (step?.phase === 'reporting' && step.outcome.interruption) {
       void transitionOrders(step.toState, step.outcome.interruption.remainingOrders, step.outcome);
     }
   }
 
-  function close(): void {
+  function closeTransition(): void {
     if (step?.phase !== 'running') setStep(null);
   }
 
-  return { step, start, run, close };
+  return { step, start: prepareTransition, run: confirmTransition, close: closeTransition };
 }

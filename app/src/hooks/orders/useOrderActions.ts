@@ -33,14 +33,19 @@ export function useOrderActions(order: Order): OrderActions {
   const isDisabled = forwardRequest.isDisabled || cancelRequest.isDisabled || refundRequest.isDisabled;
 
   function createTransition(toState: TargetState, request: typeof forwardRequest): OrderAction {
-    async function run(): Promise<void> {
+    async function runOrderAction(): Promise<void> {
       const result = await request.run({ orderIds: [order.id], toState, expectedState: order.state });
       if (!result.isSuccess) return;
       const [failure] = result.output.failures;
       if (failure) showToast(getErrorMessage(strings, failure.code), 'error');
       else showToast(strings.orders.transitioned[toState](order.number));
     }
-    return { label: strings.orders.actions[toState], isLoading: request.isPending, isDisabled, run };
+    return {
+      label: strings.orders.actions[toState],
+      isLoading: request.isPending,
+      isDisabled,
+      run: runOrderAction,
+    };
   }
 
   async function markRefunded(): Promise<void> {

@@ -29,7 +29,7 @@ export function useOrderSelection(): OrderSelection {
     return () => subscription.remove();
   }, [isActive, isFocused]);
 
-  function toggle(order: Order): void {
+  function toggleOrder(order: Order): void {
     playHaptic('selection');
     setOrdersById((currentOrders) => {
       const nextOrders = new Map(currentOrders);
@@ -42,7 +42,7 @@ export function useOrderSelection(): OrderSelection {
     isActive,
     ordersById: ordersById ?? NO_ORDERS,
     select: (orders) => setOrdersById(new Map(orders.map((order) => [order.id, order]))),
-    toggle,
+    toggle: toggleOrder,
     stop: () => setOrdersById(null),
   };
 }

@@ -89,11 +89,11 @@ export function useProductForm(
     },
   });
 
-  function save(nextStep: NextStep): void {
+  function submitProduct(nextStep: NextStep): void {
     nextStepRef.current = nextStep;
     form.submit();
   }
 
   const optionErrors = form.errors.options ? (parseProductForm(form.values, null).errors ?? {}) : {};
-  return { form, media, optionErrors, save };
+  return { form, media, optionErrors, save: submitProduct };
 }

@@ -25,7 +25,7 @@ export function useDataExport(): DataExport {
 
   useEffect(() => () => abortController.current?.abort(), []);
 
-  function start(): void {
+  function startExport(): void {
     abortController.current = new AbortController();
     const { signal } = abortController.current;
     setStatus('exporting');
@@ -41,7 +41,7 @@ export function useDataExport(): DataExport {
     );
   }
 
-  function cancel(): void {
+  function cancelExport(): void {
     abortController.current?.abort();
     setStatus('idle');
   }
@@ -50,7 +50,7 @@ export function useDataExport(): DataExport {
     status,
     exportedRecordCount,
     errorMessage: errorCode && getErrorMessage(strings, errorCode),
-    start,
-    cancel,
+    start: startExport,
+    cancel: cancelExport,
   };
 }

@@ -103,17 +103,17 @@ export function listenToQuery<Document extends { id: string }>(
   function handleError(firestoreError: Error): void {
     const error = toDatabaseError(firestoreError);
     setDropped(error.code !== 'forbidden');
-    retryTimer = setTimeout(subscribe, backoffMs);
+    retryTimer = setTimeout(openListener, backoffMs);
     backoffMs = Math.min(backoffMs * 2, MAX_BACKOFF_MS);
     observer.onError?.(error);
   }
 
-  function subscribe(): void {
+  function openListener(): void {
     hasServerSnapshot = false;
     unsubscribe = onSnapshot(query, { includeMetadataChanges: true }, handleSnapshot, handleError);
   }
 
-  subscribe();
+  openListener();
   return () => {
     clearTimeout(retryTimer);
     unsubscribe();

@@ -19,7 +19,7 @@ export function createPlayer(
   let restartTimeoutId = 0;
   let startCount = 0;
 
-  function resume(): void {
+  function resumePlayback(): void {
     video.play().catch((error: DOMException) => {
       // Low-power modes refuse even muted autoplay, and then the buyer has to tap.
       if (error.name === 'NotAllowedError') handleStatus('paused');
@@ -29,7 +29,7 @@ export function createPlayer(
   function scheduleRestart(): void {
     handleStatus('connecting');
     clearTimeout(restartTimeoutId);
-    restartTimeoutId = setTimeout(restart, RESTART_DELAY_MS);
+    restartTimeoutId = setTimeout(restartPlayback, RESTART_DELAY_MS);
   }
 
   async function attachSource(playbackUrl: string, startNumber: number): Promise<void> {
@@ -45,10 +45,10 @@ export function createPlayer(
       // iPhones before iOS 17.1 have no media source API, and play HLS natively.
       video.src = playbackUrl;
     }
-    resume();
+    resumePlayback();
   }
 
-  function restart(): void {
+  function restartPlayback(): void {
     clearTimeout(restartTimeoutId);
     startCount += 1;
     hls?.destroy();
@@ -68,11 +68,11 @@ export function createPlayer(
   );
 
   return {
-    resume,
+    resume: resumePlayback,
     setSource(playbackUrl) {
       if (playbackUrl === sourceUrl) return;
       sourceUrl = playbackUrl;
-      restart();
+      restartPlayback();
     },
   };
 }
