@@ -2,7 +2,9 @@ import type { AppErrorCode } from '../../lib/appError';
 import { createListWriter, readCachedList } from './listCache';
 import type { ListObserver, ListSource, ListUpdate } from './listSources';
 
-const CACHE_WRITE_INTERVAL_MS = 2000;
+const MIN_CACHE_WRITE_INTERVAL_MS = 2000;
+const MAX_CACHE_WRITE_INTERVAL_MS = 20_000;
+const CACHE_WRITE_INTERVAL_PER_DOCUMENT_MS = 10;
 
 export interface LiveListState<Document> extends ListUpdate<Document> {
   origin: 'none' | 'cache' | 'server';
@@ -39,6 +41,12 @@ export const IDLE_LIST: LiveList<never> = {
   retry: () => undefined,
 };
 
+/** A write serializes the whole list on the JavaScript thread, so a longer list is written less often. */
+function getCacheWriteIntervalMs(documentCount: number): number {
+  const intervalMs = documentCount * CACHE_WRITE_INTERVAL_PER_DOCUMENT_MS;
+  return Math.min(Math.max(intervalMs, MIN_CACHE_WRITE_INTERVAL_MS), MAX_CACHE_WRITE_INTERVAL_MS);
+}
+
 /** Shows the cached list until the server answers, and mirrors server results under `cacheKey` unless it is null. */
 export function createLiveList<Document extends object>(
   cacheKey: string | null,
@@ -64,7 +72,7 @@ export function createLiveList<Document extends object>(
     cacheTimer = setTimeout(() => {
       cacheTimer = undefined;
       writeCache();
-    }, CACHE_WRITE_INTERVAL_MS);
+    }, getCacheWriteIntervalMs(documents.length));
   }
 
   async function restoreCache(): Promise<void> {
