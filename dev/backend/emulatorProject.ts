@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import type { CollectionName } from '@dangol/domain';
 import { getApps, initializeApp } from 'firebase-admin/app';
 import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
@@ -29,11 +30,22 @@ async function callEmulatorApi(method: string, path: string, body?: object): Pro
   if (!response.ok) throw new Error(`Emulator request failed: url=${url}, body=${await response.text()}`);
 }
 
+/** Makes the project enforce firestore.rules. Staff reads of `deniedCollections` then fail, as an injected fault. */
+export function uploadRules(
+  projectId: string,
+  deniedCollections: readonly CollectionName[] = [],
+): Promise<void> {
+  const content = deniedCollections.reduce(
+    (rules, collectionName) => rules.replace(`'${collectionName}'`, "'denied'"),
+    readFileSync(join(REPOSITORY_ROOT, 'firestore.rules'), 'utf8'),
+  );
+  return callEmulatorApi('PUT', `${projectId}:securityRules`, { rules: { files: [{ content }] } });
+}
+
 /** Creates an empty Firestore project that enforces firestore.rules. */
 export async function createEmulatorProject(): Promise<EmulatorProject> {
   const projectId = `demo-${randomUUID().slice(0, 18)}`;
-  const content = readFileSync(join(REPOSITORY_ROOT, 'firestore.rules'), 'utf8');
-  await callEmulatorApi('PUT', `${projectId}:securityRules`, { rules: { files: [{ content }] } });
+  await uploadRules(projectId);
   return {
     projectId,
     firestore: getFirestore(initializeApp({ projectId }, projectId)),

@@ -1,4 +1,5 @@
 import { DAY_MS } from '@dangol/domain';
+import { uploadRules } from '../../dev/backend/emulatorProject';
 import { placeFixtureOrder } from '../../dev/fixtures/orderFixtures';
 import { insertProduct } from '../../dev/fixtures/productFixtures';
 import { insertStore } from '../../dev/fixtures/storeFixtures';
@@ -60,4 +61,14 @@ test('opening the alerts clears the badge on the bell', async ({ backend, openAp
   await page.getByRole('button', { name: 'Back' }).click();
 
   await expect(page.getByRole('button', { name: 'Alerts', exact: true })).toBeVisible();
+});
+
+test('a listener that failed resubscribes by itself', async ({ backend, shop, openApp }) => {
+  await uploadRules(backend.appConfig.projectId, ['order_summaries']);
+  const page = await openApp({ user: shop.owner });
+  await expect(page.getByText("Couldn't load this")).toBeVisible();
+
+  await uploadRules(backend.appConfig.projectId);
+
+  await expect(page.getByText('Revenue')).toBeVisible();
 });

@@ -1,0 +1,28 @@
+import { STAFF_READABLE_COLLECTIONS } from '@dangol/domain';
+import { CATALOGS } from '../../app/src/locales';
+import { uploadRules } from '../../dev/backend/emulatorProject';
+import { expect, test } from '../harness';
+
+const SESSION_COLLECTIONS = ['stores', 'staff_members'];
+
+test('screens whose data cannot be read', async ({ backend, shop, language, openApp, capture }) => {
+  const deniedCollections = STAFF_READABLE_COLLECTIONS.filter((name) => !SESSION_COLLECTIONS.includes(name));
+  await uploadRules(backend.appConfig.projectId, deniedCollections);
+  const pathsByScreen = {
+    home: '/home',
+    products: '/products',
+    broadcasts: '/broadcasts',
+    console: `/console/${shop.broadcasts.next.id}`,
+    settlement: `/broadcasts/${shop.broadcasts.ended.id}/settlement`,
+    orders: '/orders',
+    customers: '/customers',
+    clips: '/marketing/clips',
+    channels: '/channels',
+  };
+
+  for (const [screenName, path] of Object.entries(pathsByScreen)) {
+    const page = await openApp({ user: shop.owner, path });
+    await expect(page.getByRole('button', { name: CATALOGS[language].common.retry }).last()).toBeVisible();
+    await capture(screenName);
+  }
+});
