@@ -6,7 +6,7 @@ import { useGoLive } from '../../hooks/broadcasts/useGoLive';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useStrings } from '../../hooks/useStrings';
 import { TargetChannelIcons } from '../broadcasts/TargetChannelIcons';
-import { AppText, Button, HeroCard, IconTile, Skeleton, Thumbnail } from '../common';
+import { AppText, Button, HeroCard, IconTile, QueryErrorBanner, Skeleton, Thumbnail } from '../common';
 
 const COVER_WIDTH = 76;
 const COVER_HEIGHT = 96;
@@ -77,9 +77,10 @@ function BroadcastSkeleton(): ReactElement {
 /** The live broadcast, else the next one, above Home's main action. */
 export function BroadcastHero({ nowMs }: { nowMs: number }): ReactElement {
   const strings = useStrings();
-  const { goLive, liveBroadcast, nextBroadcast, isLoading, isBlocked } = useGoLive();
+  const { goLive, liveBroadcast, nextBroadcast, query, isBlocked } = useGoLive();
   const broadcast = liveBroadcast ?? nextBroadcast;
-  const placeholder = isLoading ? <BroadcastSkeleton /> : <NoBroadcast />;
+  const emptyState = query.errorMessage ? <QueryErrorBanner query={query} /> : <NoBroadcast />;
+  const placeholder = query.isLoading ? <BroadcastSkeleton /> : emptyState;
 
   return (
     <HeroCard style={styles.card}>
@@ -89,7 +90,7 @@ export function BroadcastHero({ nowMs }: { nowMs: number }): ReactElement {
         icon="radio-outline"
         label={liveBroadcast ? strings.common.returnToConsole : strings.home.goLive}
         onPress={goLive}
-        isDisabled={isBlocked || isLoading}
+        isDisabled={isBlocked || query.isLoading}
       />
     </HeroCard>
   );

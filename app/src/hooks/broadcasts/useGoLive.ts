@@ -1,6 +1,6 @@
 import { canGoLive, MINUTE_MS, type Broadcast } from '@dangol/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useDocument, useQuery } from '../useQuery';
+import { useDocument, useQuery, type QueryState } from '../useQuery';
 import { useServerNow } from '../useServerNow';
 import { useStore } from '../useSession';
 import { createBroadcastListQuery } from './useBroadcastLists';
@@ -10,7 +10,8 @@ interface GoLiveState {
   goLive: () => void;
   liveBroadcast: Broadcast | null;
   nextBroadcast: Broadcast | null;
-  isLoading: boolean;
+  /** The query for the live broadcast if there is one, else for the next. */
+  query: QueryState;
   /** True while the store may not start a broadcast. A live one stays reachable. */
   isBlocked: boolean;
 }
@@ -34,7 +35,7 @@ export function useGoLive(): GoLiveState {
     goLive,
     liveBroadcast: liveQuery.document,
     nextBroadcast,
-    isLoading: liveBroadcastId === null ? nextQuery.isLoading : liveQuery.isLoading,
+    query: liveBroadcastId === null ? nextQuery : liveQuery,
     isBlocked: liveBroadcastId === null && !canGoLive(store, nowMs),
   };
 }

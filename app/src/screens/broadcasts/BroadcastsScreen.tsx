@@ -44,7 +44,7 @@ export function BroadcastsScreen({ navigation }: TabScreenProps<'Broadcasts'>): 
   function getSubtitle(): string | undefined {
     if (liveBroadcast) return strings.onAir;
     if (nextBroadcast) return strings.nextAt(formatDateTime(nextBroadcast.scheduled_at, nowMs));
-    return lists.scheduled.isLoading ? undefined : strings.nothingScheduled;
+    return lists.scheduled.isLoading || lists.scheduled.errorMessage ? undefined : strings.nothingScheduled;
   }
 
   function renderHeader(): ReactElement | null {
