@@ -4,9 +4,12 @@ import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import { MINUTE_MS } from '@dangol/domain';
 import { getRequestListener } from '@hono/node-server';
+import { deliverOutboxMessage } from '../../functions/src/outbox/deliverOutboxMessage';
+import { relayChat } from '../../functions/src/relay/relayChat';
 import { runScheduledJobs } from '../../functions/src/scheduledJobs';
 import type { DevAppConfig } from '../backend/appConfig';
 import { DEV_PORTS } from '../backend/devAddresses';
+import { watchTriggers } from '../backend/watchTriggers';
 import { createControlApp } from '../control/createControlApp';
 import { DEFAULT_PROJECT_ID } from '../emulators/emulatorHosts';
 import { assertPrerequisites } from '../emulators/prerequisites';
@@ -52,6 +55,12 @@ runMain(async () => {
     () => MINUTE_MS,
     () => runScheduledJobs(environment.context),
   );
+  // The emulator holds back later trigger events while a chat relay runs, so this process handles them
+  // too. Leases make the second invocation harmless.
+  watchTriggers(environment.context.firestore, {
+    onOutboxMessageCreated: (messageId) => deliverOutboxMessage(environment.context, messageId),
+    onChatRelayWritten: (relayId) => relayChat(environment.context, relayId),
+  });
 
   const appConfig: DevAppConfig = {
     projectId: DEFAULT_PROJECT_ID,
