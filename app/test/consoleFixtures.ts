@@ -32,7 +32,7 @@ export function buildMessage(body: string, overrides: Partial<ChatMessage> = {})
     source: 'store',
     external_id: body,
     order_key: body,
-    filters: ['all', 'store'],
+    filters: ['store'],
     author_name: 'Jiwoo',
     body,
     sent_at: 0,

@@ -1,8 +1,9 @@
 import type { Product } from '@dangol/domain';
 import type { Page } from '@playwright/test';
+import { MAX_PRODUCT_SEARCH_RESULTS } from '../../app/src/services/productQueries';
 import type { Backend } from '../../dev/backend/startBackend';
 import { placeFixtureOrder } from '../../dev/fixtures/orderFixtures';
-import { buildSupplierItem, insertProduct } from '../../dev/fixtures/productFixtures';
+import { buildSupplierItem, insertProduct, insertProductSeries } from '../../dev/fixtures/productFixtures';
 import { insertStore } from '../../dev/fixtures/storeFixtures';
 import { getCollection, listDocuments } from '../../functions/src/core/documents';
 import { importSupplierItems } from '../../functions/src/products/importSupplierItems';
@@ -110,16 +111,26 @@ test('renaming a product does not restore the units that sold meanwhile', async 
 test('search finds part of a Hangul name beyond the first page', async ({ backend, openApp, page }) => {
   const { store, owner } = await insertStore(backend.context);
   await insertProduct(backend.context, store.id, { name: '울 캐시미어 머플러', created_at: 1 });
-  await Promise.all(
-    Array.from({ length: 70 }, (_, index) =>
-      insertProduct(backend.context, store.id, { name: `면 머플러 ${index}` }),
-    ),
-  );
+  await insertProductSeries(backend.context, store.id, '면 머플러', 70);
   await openApp({ user: owner, path: '/products' });
 
   await page.getByRole('searchbox').fill('미어머플러');
 
   await expect(page.getByTestId('product-row')).toHaveText([/울 캐시미어 머플러/]);
+});
+
+test('search finds words in any order among many similar names', async ({ backend, openApp, page }) => {
+  const { store, owner } = await insertStore(backend.context);
+  await insertProduct(backend.context, store.id, { name: '블랙 울 니트 가디건', created_at: 1 });
+  await insertProductSeries(backend.context, store.id, '니트 가디건', MAX_PRODUCT_SEARCH_RESULTS + 1);
+  await openApp({ user: owner, path: '/products' });
+
+  await page.getByRole('searchbox').fill('가디건');
+  await expect(page.getByText('Showing 200 matches')).toBeVisible();
+  await page.getByRole('searchbox').fill('가디건 블랙');
+
+  await expect(page.getByTestId('product-row')).toHaveText([/블랙 울 니트 가디건/]);
+  await expect(page.getByText('Showing 200 matches')).toBeHidden();
 });
 
 test('the row menu duplicates, hides and deletes', async ({ backend, openApp, page }) => {

@@ -1,6 +1,7 @@
 import { MAX_IMAGE_SIZE_BYTES, MAX_PRICE_KRW, MAX_STOCK } from '@dangol/domain';
 import { CATALOGS } from '../../app/src/locales';
-import { insertProduct } from '../../dev/fixtures/productFixtures';
+import { MAX_PRODUCT_SEARCH_RESULTS } from '../../app/src/services/productQueries';
+import { insertProduct, insertProductSeries } from '../../dev/fixtures/productFixtures';
 import { insertStore } from '../../dev/fixtures/storeFixtures';
 import { PRODUCT_CATALOG } from '../../dev/seed/productCatalog';
 import { expect, test } from '../harness';
@@ -43,6 +44,18 @@ test('list', async ({ backend, shop, openApp, page, capture, language }) => {
   backend.network.cut();
   await expect(page.getByText(common.offline).filter({ visible: true })).toBeVisible();
   await capture('offline');
+});
+
+test('search with too many matches', async ({ backend, openApp, page, capture, language }) => {
+  const { store, owner } = await insertStore(backend.context);
+  const name = PRODUCT_CATALOG.coat.name[language];
+  await insertProductSeries(backend.context, store.id, name, MAX_PRODUCT_SEARCH_RESULTS + 1);
+  await openApp({ user: owner, path: '/products' });
+  await page.getByRole('searchbox').fill(name);
+  await expect(
+    page.getByText(CATALOGS[language].products.searchTruncated(MAX_PRODUCT_SEARCH_RESULTS)),
+  ).toBeVisible();
+  await capture('search-truncated');
 });
 
 test('supplied brands', async ({ shop, openApp, page, capture, language }) => {

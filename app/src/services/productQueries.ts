@@ -1,16 +1,39 @@
-import { getSearchToken, type ProductStatus } from '@dangol/domain';
+import { listProductSearchKeys, type ProductStatus } from '@dangol/domain';
 import type { QueryFilter, StoreQuery } from './database/storeQuery';
+
+export const MAX_PRODUCT_SEARCH_RESULTS = 200;
 
 export interface ProductListCriteria {
   searchText: string;
   status: ProductStatus | null;
 }
 
-/** The search token covers only the end of a long `searchText`, so filter the result with `matchesSearchQuery`. */
-export function createProductListQuery({ searchText, status }: ProductListCriteria): StoreQuery<'products'> {
-  const searchToken = getSearchToken(searchText);
-  const filters: QueryFilter<'products'>[] = [];
-  if (status) filters.push(['status', '==', status]);
-  if (searchToken) filters.push(['search_tokens', 'array-contains', searchToken]);
-  return { collection: 'products', filters, orderBy: [['created_at', 'desc']] };
+function createStatusFilters(status: ProductStatus | null): QueryFilter<'products'>[] {
+  return status ? [['status', '==', status]] : [];
+}
+
+/** Newest first. */
+export function createProductListQuery(status: ProductStatus | null): StoreQuery<'products'> {
+  return { collection: 'products', filters: createStatusFilters(status), orderBy: [['created_at', 'desc']] };
+}
+
+/**
+ * Null for a blank search. The result has no order, because Firestore merges equality filters on any keys
+ * but would need a composite index for each key to sort them.
+ */
+export function createProductSearchQuery({
+  searchText,
+  status,
+}: ProductListCriteria): StoreQuery<'products'> | null {
+  const keyFilters = listProductSearchKeys(searchText).map((key): QueryFilter<'products'> => [
+    `search_index.${key}`,
+    '==',
+    true,
+  ]);
+  if (keyFilters.length === 0) return null;
+  return {
+    collection: 'products',
+    filters: [...createStatusFilters(status), ...keyFilters],
+    limit: MAX_PRODUCT_SEARCH_RESULTS,
+  };
 }

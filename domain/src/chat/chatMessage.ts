@@ -19,8 +19,8 @@ export interface ChatMessage extends StoreDocument {
   external_id: string;
   /** Unique and immutable. Sorting by it gives every reader the same order, oldest first. */
   order_key: string;
-  /** The filters that show this message, so that one `array-contains` query serves them all. */
-  filters: ChatFilter[];
+  /** The filters that show this message besides `all`, which needs no entry. */
+  filters: Exclude<ChatFilter, 'all'>[];
   /** Empty when the platform withholds the author. For a reply, the staff member who wrote it. */
   author_name: string;
   body: string;
@@ -46,6 +46,10 @@ export interface ChatMute extends StoreDocument {
   member_id: string;
   member_name: string;
   created_at: number;
+}
+
+export function isOpenQuestion(message: ChatMessage): boolean {
+  return message.is_question && !message.is_answered && !message.hidden;
 }
 
 export function getChatMuteId(storeId: string, memberId: string): string {

@@ -6,6 +6,7 @@ import type { SupplierBrand, SupplierItem } from './supplierItem';
 export * from './product';
 export * from './productForm';
 export * from './productInput';
+export * from './productSearch';
 export * from './stock';
 export * from './supplierItem';
 

@@ -1,4 +1,5 @@
 import type { StoreDocument } from '../common';
+import type { ProductSearchIndex } from './productSearch';
 
 export const MAX_STOCK = 1_000_000;
 export const MAX_PRODUCT_IMAGES = 10;
@@ -39,7 +40,7 @@ export interface Product extends StoreDocument {
   variants: ProductVariant[];
   status: ProductStatus;
   supplier_item_id: string | null;
-  search_tokens: string[];
+  search_index: ProductSearchIndex;
   created_at: number;
 }
 

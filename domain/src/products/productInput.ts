@@ -1,5 +1,6 @@
-import { createSearchTokens, type StoreDocument } from '../common';
+import type { StoreDocument } from '../common';
 import { MAX_STOCK, type Product, type ProductOption, type ProductVariant } from './product';
+import { createProductSearchIndex } from './productSearch';
 import { deriveProductStatus } from './stock';
 
 /** `sold_out` is derived from stock, so a seller never chooses it. */
@@ -59,7 +60,7 @@ export function createBlankProduct(identity: StoreDocument, nowMs: number): Prod
     variants: [],
     status: 'draft',
     supplier_item_id: null,
-    search_tokens: [],
+    search_index: {},
     created_at: nowMs,
   };
 }
@@ -101,7 +102,7 @@ export function applyProductInput(
     variants,
     stock,
     status: deriveProductStatus(input.status, stock),
-    search_tokens: createSearchTokens([input.name]),
+    search_index: createProductSearchIndex(input.name),
   };
 }
 

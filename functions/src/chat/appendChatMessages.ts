@@ -6,7 +6,8 @@ import { deriveDocumentId } from '../core/identifiers';
 import type { ServerContext } from '../core/serverContext';
 import { createOrderKey } from './orderKey';
 
-const MAX_REQUESTS_PER_COMMIT = 200;
+/** With their index entries, more messages could exceed a commit's 10 MiB limit. */
+export const MAX_MESSAGES_PER_COMMIT = 500;
 
 export interface IncomingChatMessage {
   broadcastId: string;
@@ -37,7 +38,7 @@ export function buildChatMessage(storeId: string, incoming: IncomingChatMessage,
     source: incoming.source,
     external_id: incoming.externalId,
     order_key: createOrderKey(nowMs, messageId),
-    filters: isBodyQuestion ? ['all', incoming.source, 'questions'] : ['all', incoming.source],
+    filters: isBodyQuestion ? [incoming.source, 'questions'] : [incoming.source],
     author_name: incoming.authorName,
     body: incoming.body,
     sent_at: incoming.sentAtMs,
@@ -81,7 +82,7 @@ export async function appendChatMessagesInTransaction(
  * flight share its next one, so a batch waits for no timer.
  */
 export const appendChatMessages = createGroupQueue<readonly IncomingChatMessage[], void>({
-  maxGroupSize: MAX_REQUESTS_PER_COMMIT,
+  maxGroupSize: MAX_MESSAGES_PER_COMMIT,
   async processGroup(context, storeId, requests) {
     await context.firestore.runTransaction((transaction) =>
       appendChatMessagesInTransaction(context, transaction, storeId, requests.flat()),

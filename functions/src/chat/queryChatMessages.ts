@@ -10,8 +10,8 @@ export function queryChatMessages(
   broadcastId: string,
   filter: ChatFilter,
 ): Query<ChatMessage> {
-  return queryStoreDocuments(context, 'chat_messages', storeId)
+  const query = queryStoreDocuments(context, 'chat_messages', storeId)
     .where('broadcast_id', '==', broadcastId)
-    .where('filters', 'array-contains', filter)
     .orderBy('order_key', 'desc');
+  return filter === 'all' ? query : query.where('filters', 'array-contains', filter);
 }

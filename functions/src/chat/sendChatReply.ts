@@ -4,7 +4,6 @@ import {
   REPLY_LIFETIME_MS,
   type Broadcast,
   type ChatActions,
-  type ChatFilter,
   type ChatMessage,
   type ReplyDeliveries,
   type SocialChatKind,
@@ -52,7 +51,7 @@ function buildReply(
   const messageId = getReplyMessageId(input.broadcastId, input.replyId);
   const deliveries: ReplyDeliveries = { store: { status: 'sent' } };
   for (const source of socialDestinations) deliveries[source] = { status: 'sending' };
-  const filters: ChatFilter[] = ['all', 'store', ...socialDestinations];
+  const filters: ChatMessage['filters'] = ['store', ...socialDestinations];
   return {
     id: messageId,
     store_id: caller.storeId,

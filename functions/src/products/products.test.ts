@@ -1,4 +1,4 @@
-import { MAX_PRICE_KRW, type ProductInput } from '@dangol/domain';
+import { createProductSearchIndex, MAX_PRICE_KRW, type ProductInput } from '@dangol/domain';
 import { describe, expect, it } from 'vitest';
 import { insertBroadcast } from '../../../dev/fixtures/broadcastFixtures';
 import { uploadFixtureMedia } from '../../../dev/fixtures/mediaFixtures';
@@ -57,7 +57,7 @@ async function setUpProduct() {
 }
 
 describe('createProduct', () => {
-  it('creates a product that a search for part of its name finds', async () => {
+  it('creates a product with the search index of its name', async () => {
     const { server, staff, findProduct } = await setUpProduct();
 
     const { productId } = await server.callAction(staff, 'createProduct', {
@@ -69,7 +69,7 @@ describe('createProduct', () => {
     expect(await findProduct(productId)).toMatchObject({
       status: 'on_sale',
       stock: 5,
-      search_tokens: expect.arrayContaining(['랩코']),
+      search_index: createProductSearchIndex('울 랩 코트'),
     });
   });
 

@@ -126,6 +126,18 @@ it('stores a long backlog in order, in commits of at most 500 messages', async (
   expect(await listBodies()).toEqual(bodies);
 });
 
+it('stores up to four pages of Facebook comments in one step', async () => {
+  const { startRelay, runStep, listBodies } = await createSimulcastTest();
+  const facebook = await startRelay('video_b');
+  facebook.maxPageSize = 1;
+  for (const body of ['a', 'b', 'c', 'd', 'e']) facebook.postComment({ authorName: 'Sora', body });
+
+  const step = await runStep('video_b');
+
+  expect(await listBodies()).toEqual(['a', 'b', 'c', 'd']);
+  expect(step?.delayMs).toBe(0);
+});
+
 it('waits for the polling interval that YouTube states', async () => {
   const { startRelay, runStep } = await createSimulcastTest();
   (await startRelay('video_a')).pollIntervalMs = 7000;

@@ -2,7 +2,7 @@ import { SECOND_MS, type ChatRelayLease, type RemoteBroadcast } from '@dangol/do
 import * as logger from 'firebase-functions/logger';
 import { PlatformError } from '../adapters/social/platformError';
 import { callPlatform } from '../channels/credentials';
-import { appendChatMessages, appendChatMessagesInTransaction } from '../chat/appendChatMessages';
+import { appendChatMessagesInTransaction, MAX_MESSAGES_PER_COMMIT } from '../chat/appendChatMessages';
 import type { ServerContext } from '../core/serverContext';
 import { dropReplyEchoes } from './dropReplyEchoes';
 import { commitRelayChanges, LEASE_DURATION_MS, type RelayState } from './relayLease';
@@ -10,8 +10,6 @@ import { getRetryDelayMs } from './retryDelay';
 import { startRemoteBroadcast } from './startRemoteBroadcast';
 
 const VIEWER_COUNT_INTERVAL_MS = 30 * SECOND_MS;
-/** With their index entries, the 2,000 messages of a YouTube backlog can exceed a commit's 10 MiB limit. */
-const MAX_MESSAGES_PER_COMMIT = 500;
 /** A longer wait is left to the scheduled job, so that no invocation idles through it. */
 export const MAX_INVOCATION_WAIT_MS = 30 * SECOND_MS;
 
@@ -69,7 +67,10 @@ async function pollChat(
     sentAtMs,
   }));
   while (incomingMessages.length > MAX_MESSAGES_PER_COMMIT) {
-    await appendChatMessages(context, relay.store_id, incomingMessages.splice(0, MAX_MESSAGES_PER_COMMIT));
+    const backlog = incomingMessages.splice(0, MAX_MESSAGES_PER_COMMIT);
+    await context.firestore.runTransaction((transaction) =>
+      appendChatMessagesInTransaction(context, transaction, relay.store_id, backlog),
+    );
   }
   // The cursor commits with the last messages, and a stored message is skipped, so a crash loses and repeats none.
   const nextState = await commitRelayChanges(

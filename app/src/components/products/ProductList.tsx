@@ -3,20 +3,21 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants';
+import type { ProductResult } from '../../hooks/products/useProductSearch';
 import { useIsOffline } from '../../hooks/useConnection';
-import type { QueryResult } from '../../hooks/useQuery';
 import { useStrings } from '../../hooks/useStrings';
 import type { ProductListCriteria } from '../../services/productQueries';
 import { ChipRow, EmptyState, PagedList, SearchField } from '../common';
 import { DeleteProductDialog } from './DeleteProductDialog';
 import { ProductRow } from './ProductRow';
+import { TruncatedSearchBanner } from './TruncatedSearchBanner';
 
 const FILTER_STATUSES: readonly ProductStatus[] = ['on_sale', 'sold_out', 'draft', 'hidden'];
 
 export const ALL_PRODUCTS: ProductListCriteria = { searchText: '', status: null };
 
 interface ProductListProps {
-  query: QueryResult<Product>;
+  query: ProductResult;
   criteria: ProductListCriteria;
   onCriteriaChange: (criteria: ProductListCriteria) => void;
   onBrowseSuppliedBrands: () => void;
@@ -79,6 +80,7 @@ export function ProductList({
       )}
       <PagedList
         query={query}
+        header={query.isTruncated ? <TruncatedSearchBanner /> : null}
         renderItem={(product) => <ProductRow product={product} onDelete={setProductToDelete} />}
         empty={isFiltered ? noMatchState : firstProductState}
         contentContainerStyle={styles.list}

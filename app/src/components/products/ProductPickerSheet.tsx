@@ -6,6 +6,7 @@ import { useProductList } from '../../hooks/products/useProductList';
 import { useStrings } from '../../hooks/useStrings';
 import { AppText, Button, EmptyState, PagedList, SearchField, Sheet, showToast, Touchable } from '../common';
 import { ProductSummary } from './ProductSummary';
+import { TruncatedSearchBanner } from './TruncatedSearchBanner';
 
 interface ProductChoicesProps {
   /** In the order of selection. */
@@ -63,6 +64,7 @@ function ProductChoices({ selectedIds, maxCount, onChange }: ProductChoicesProps
       />
       <PagedList
         query={query}
+        header={query.isTruncated ? <TruncatedSearchBanner /> : null}
         extraData={selectedIds}
         renderItem={renderProduct}
         empty={

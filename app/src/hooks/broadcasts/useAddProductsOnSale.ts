@@ -29,7 +29,7 @@ export function useAddProductsOnSale(
     setIsAdding(true);
     void database
       .fetchPage({
-        ...createProductListQuery({ searchText: '', status: 'on_sale' }),
+        ...createProductListQuery('on_sale'),
         limit: MAX_FEATURED_PRODUCTS,
       })
       .then(appendProducts, (error: unknown) =>

@@ -1,15 +1,23 @@
-import type { ChatMessage } from '@dangol/domain';
+import { SECOND_MS, type ChatMessage } from '@dangol/domain';
 import { useLayoutEffect } from 'react';
 import { showToast } from '../../components/common';
 import { getErrorCode } from '../../lib/appError';
 import { getErrorMessage } from '../../locales';
-import { buildChatQuery } from '../../services/chatQueries';
+import { buildOpenQuestionQuery } from '../../services/chatQueries';
 import { chatHoldChanged, type OlderPageStatus } from '../../state/console/chatFeed';
-import { selectIsMessageHidden, selectShownMessages } from '../../state/console/chatSelectors';
+import {
+  selectIsMessageHidden,
+  selectLatestOpenQuestionCount,
+  selectShownMessages,
+} from '../../state/console/chatSelectors';
 import { loadOlderMessages, setMessageHidden } from '../../state/console/chatThunks';
 import { useAppDispatch, useAppSelector } from '../useAppState';
-import { useQuery } from '../useQuery';
+import { useDebouncedValue } from '../useDebouncedValue';
+import { useFetchedCount } from '../useFetchedCount';
+import { useServerNow } from '../useServerNow';
 import { useStrings } from '../useStrings';
+
+const QUESTION_COUNT_INTERVAL_MS = 5 * SECOND_MS;
 
 /** Newest first. While `isHeld`, new messages are counted and not added. */
 export function useChatMessages(isHeld: boolean): ChatMessage[] {
@@ -34,10 +42,14 @@ export function useOlderMessages(): { status: OlderPageStatus; load: () => void 
   return { status, load: () => void dispatch(loadOlderMessages()) };
 }
 
-/** Has its own listener, because a busy chat pushes an unanswered question out of the feed within seconds. */
+/**
+ * Counted on the server, because a busy chat pushes an unanswered question out of the feed within seconds.
+ * The count is fetched when the feed's own count changes, and on a timer for changes outside the feed.
+ */
 export function useOpenQuestionCount(broadcastId: string): number {
-  const { documents } = useQuery(buildChatQuery(broadcastId, 'questions'), { isCached: false });
-  return documents.filter((message) => message.is_question && !message.is_answered && !message.hidden).length;
+  const feedCount = useDebouncedValue(useAppSelector(selectLatestOpenQuestionCount));
+  const nowMs = useServerNow(QUESTION_COUNT_INTERVAL_MS);
+  return useFetchedCount(buildOpenQuestionQuery(broadcastId), broadcastId, `${feedCount}:${nowMs}`) ?? 0;
 }
 
 export function useMessageVisibility(message: ChatMessage): { isHidden: boolean; toggleHidden: () => void } {

@@ -1,28 +1,28 @@
-import { matchesSearchQuery, normalizeText, type Product } from '@dangol/domain';
+import { matchesProductSearch, normalizeText } from '@dangol/domain';
 import { createProductListQuery, type ProductListCriteria } from '../../services/productQueries';
 import { useIsOffline } from '../useConnection';
 import { useDebouncedValue } from '../useDebouncedValue';
-import { usePagedQuery, type QueryResult } from '../useQuery';
+import { usePagedQuery } from '../useQuery';
+import { useProductSearch, type ProductResult } from './useProductSearch';
 
-/** Searches the whole catalogue. Offline, it searches the cached list instead. */
-export function useProductList({ searchText, status }: ProductListCriteria): QueryResult<Product> {
+/** Lists or searches the whole catalogue. Offline, it filters the cached list instead. */
+export function useProductList({ searchText, status }: ProductListCriteria): ProductResult {
   const isOffline = useIsOffline();
   const debouncedSearchText = useDebouncedValue(searchText);
   // Clearing applies at once, so that a search without a match is never taken for an empty store.
-  const settledSearchText = searchText === '' ? '' : normalizeText(debouncedSearchText);
-  const criteria = isOffline ? { searchText: '', status: null } : { searchText: settledSearchText, status };
-  const isUnfiltered = criteria.searchText === '' && criteria.status === null;
+  const settledSearchText = searchText === '' ? '' : debouncedSearchText;
+  const isSearching = !isOffline && normalizeText(settledSearchText) !== '';
+  const listedStatus = isOffline ? null : status;
 
-  function isMatch(product: Product): boolean {
-    return (
-      (status === null || product.status === status) && matchesSearchQuery([product.name], settledSearchText)
-    );
-  }
-
-  // A `filter` keeps loading pages until enough rows pass, which cannot finish offline.
-  const result = usePagedQuery(createProductListQuery(criteria), {
-    isCached: isUnfiltered,
-    filter: criteria.searchText === '' ? undefined : isMatch,
+  const search = useProductSearch({ searchText: isSearching ? settledSearchText : '', status });
+  const list = usePagedQuery(isSearching ? null : createProductListQuery(listedStatus), {
+    isCached: listedStatus === null,
   });
-  return isOffline ? { ...result, documents: result.documents.filter(isMatch) } : result;
+  if (isSearching) return search;
+
+  const documents = list.documents.filter(
+    (product) =>
+      (status === null || product.status === status) && matchesProductSearch(product.name, settledSearchText),
+  );
+  return { ...list, documents, isTruncated: false };
 }

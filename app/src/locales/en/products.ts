@@ -32,6 +32,7 @@ export const products = {
   browseSuppliedBrands: 'Browse supplied brands',
   noMatchTitle: 'No matching products',
   noMatchMessage: 'Try another name or status.',
+  searchTruncated: (count: number): string => `Showing ${count} matches. Add a word to find the others.`,
   showAll: 'Show all products',
   actionsFor: (name: string): string => `Actions for ${name}`,
   duplicate: 'Duplicate',

@@ -29,6 +29,7 @@ export const products: typeof english = {
   browseSuppliedBrands: '공급 브랜드 둘러보기',
   noMatchTitle: '찾는 상품이 없어요',
   noMatchMessage: '검색어나 판매 상태를 바꿔 보세요.',
+  searchTruncated: (count) => `검색 결과 중 ${count}개만 보여요. 단어를 더 입력해 보세요.`,
   showAll: '전체 상품 보기',
   actionsFor: (name) => `${name} 메뉴`,
   duplicate: '복제',

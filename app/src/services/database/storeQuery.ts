@@ -27,7 +27,7 @@ export type DocumentOf<Name extends ReadableCollection> = CollectionDocuments[Na
 type FieldName<Name extends ReadableCollection> = keyof CollectionDocuments[Name] & string;
 
 export type QueryFilter<Name extends ReadableCollection> = readonly [
-  field: FieldName<Name>,
+  field: FieldName<Name> | `${FieldName<Name>}.${string}`,
   operator: WhereFilterOp,
   value: unknown,
 ];

@@ -1,4 +1,4 @@
-import type { ChatMessage } from '@dangol/domain';
+import { isOpenQuestion, type ChatMessage } from '@dangol/domain';
 import type { RootState } from '../appStore';
 
 export function selectShownMessages({ console: { chatFeed } }: RootState): ChatMessage[] {
@@ -7,4 +7,8 @@ export function selectShownMessages({ console: { chatFeed } }: RootState): ChatM
 
 export function selectIsMessageHidden(state: RootState, message: ChatMessage): boolean {
   return state.console.chatFeed.hiddenOverrides[message.id] ?? message.hidden;
+}
+
+export function selectLatestOpenQuestionCount({ console: { chatFeed } }: RootState): number {
+  return chatFeed.latestMessages.filter(isOpenQuestion).length;
 }

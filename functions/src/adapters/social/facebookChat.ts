@@ -2,9 +2,11 @@ import { SECOND_MS } from '@dangol/domain';
 import { z } from 'zod';
 import { nextPageCursorSchema, type FacebookClient } from './facebookClient';
 import { ignoredBodySchema } from './platformHttp';
-import type { PlatformChat, PlatformMessage } from './socialPlatform';
+import type { ChatPage, PlatformChat, PlatformMessage, PlatformSession } from './socialPlatform';
 
 const MAX_COMMENTS_PER_PAGE = 100;
+/** This many requests time out within the relay's lease. */
+const MAX_PAGES_PER_READ = 4;
 // `since` has a resolution of one second, and a comment can become readable after a newer one.
 const OVERLAP_SECONDS = 5;
 
@@ -32,36 +34,50 @@ function getNextCursor(
 }
 
 export function createFacebookChat({ callGraph, settings }: FacebookClient): PlatformChat {
+  async function readPage(
+    { accessToken, accountId }: PlatformSession,
+    liveVideoId: string,
+    cursor: string | null,
+  ): Promise<ChatPage> {
+    const cursorQuery = new URLSearchParams(cursor ?? '');
+    const query = {
+      ...Object.fromEntries(cursorQuery),
+      fields: 'id,message,created_time,from',
+      order: 'chronological',
+      // The defaults hide replies and the comments that Facebook rates as low quality, such as "저요".
+      filter: 'stream',
+      live_filter: 'no_filter',
+      limit: String(MAX_COMMENTS_PER_PAGE),
+    };
+    const { data, paging } = await callGraph(
+      { operation: 'read comments', method: 'GET', path: `/${liveVideoId}/comments`, query, accessToken },
+      commentListSchema,
+    );
+    const comments = data
+      .map((comment) => ({
+        externalId: comment.id,
+        authorName: comment.from?.name ?? null,
+        body: comment.message,
+        sentAtMs: Date.parse(comment.created_time),
+        isFromSeller: comment.from?.id === accountId,
+      }))
+      .sort((first, second) => first.sentAtMs - second.sentAtMs);
+    return {
+      messages: comments.filter(({ body }) => body !== ''),
+      nextCursor: getNextCursor(cursorQuery, paging, comments),
+      pollIntervalMs: paging === null ? settings.pollIntervalMs : 0,
+    };
+  }
+
   return {
-    async readChat({ accessToken, accountId }, { broadcast_id: liveVideoId }, cursor) {
-      const cursorQuery = new URLSearchParams(cursor ?? '');
-      const query = {
-        ...Object.fromEntries(cursorQuery),
-        fields: 'id,message,created_time,from',
-        order: 'chronological',
-        // The defaults hide replies and the comments that Facebook rates as low quality, such as "저요".
-        filter: 'stream',
-        live_filter: 'no_filter',
-        limit: String(MAX_COMMENTS_PER_PAGE),
-      };
-      const { data, paging } = await callGraph(
-        { operation: 'read comments', method: 'GET', path: `/${liveVideoId}/comments`, query, accessToken },
-        commentListSchema,
-      );
-      const comments = data
-        .map((comment) => ({
-          externalId: comment.id,
-          authorName: comment.from?.name ?? null,
-          body: comment.message,
-          sentAtMs: Date.parse(comment.created_time),
-          isFromSeller: comment.from?.id === accountId,
-        }))
-        .sort((first, second) => first.sentAtMs - second.sentAtMs);
-      return {
-        messages: comments.filter(({ body }) => body !== ''),
-        nextCursor: getNextCursor(cursorQuery, paging, comments),
-        pollIntervalMs: paging === null ? settings.pollIntervalMs : 0,
-      };
+    async readChat(session, { broadcast_id: liveVideoId }, cursor) {
+      // A busy chat fills several pages between two polls, and the relay commits once for each read.
+      let page = await readPage(session, liveVideoId, cursor);
+      for (let pageCount = 1; page.pollIntervalMs === 0 && pageCount < MAX_PAGES_PER_READ; pageCount += 1) {
+        const nextPage = await readPage(session, liveVideoId, page.nextCursor);
+        page = { ...nextPage, messages: [...page.messages, ...nextPage.messages] };
+      }
+      return page;
     },
 
     async sendReply({ accessToken }, { chat_id: videoId }, { body: message, replyToExternalId }) {

@@ -1,4 +1,4 @@
-import type { ChatMessage } from '@dangol/domain';
+import { isOpenQuestion, type ChatMessage } from '@dangol/domain';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { darkTheme, MIN_TOUCH_SIZE, radius, spacing, tones } from '../../../constants';
@@ -18,7 +18,7 @@ export const MessageRow = memo(function MessageRow({ message, isMuted }: Message
   const { chat } = useStrings().console;
   const { isHidden } = useMessageVisibility(message);
   const { isSelected, toggleSelected } = useMessageSelection(message);
-  const isOpenQuestion = message.is_question && !message.is_answered && !isHidden;
+  const needsAnswer = isOpenQuestion({ ...message, hidden: isHidden });
   const isAnsweredQuestion = message.is_question && message.is_answered;
   const notes = [isHidden && chat.hidden, isMuted && chat.muted, isAnsweredQuestion && chat.answered].filter(
     Boolean,
@@ -31,7 +31,7 @@ export const MessageRow = memo(function MessageRow({ message, isMuted }: Message
       onPress={toggleSelected}
       style={[styles.row, isSelected && styles.selectedRow]}
     >
-      {isOpenQuestion && <View style={styles.questionMarker} />}
+      {needsAnswer && <View style={styles.questionMarker} />}
       <View style={styles.header}>
         <AppText
           variant="caption"

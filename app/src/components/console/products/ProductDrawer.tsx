@@ -2,7 +2,7 @@ import type { Broadcast, Product } from '@dangol/domain';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { spacing } from '../../../constants';
-import { useProductSearch, type DrawerProduct } from '../../../hooks/console/useProductSearch';
+import { useDrawerProducts, type DrawerProduct } from '../../../hooks/console/useDrawerProducts';
 import { useIsOffline } from '../../../hooks/useConnection';
 import type { QueryResult } from '../../../hooks/useQuery';
 import { useStrings } from '../../../hooks/useStrings';
@@ -32,7 +32,7 @@ export function ProductDrawer({
   const [searchText, setSearchText] = useState('');
   const [isAdding, setIsAdding] = useState(false);
   const [stockProductId, setStockProductId] = useState<string | null>(null);
-  const { results, isSearching } = useProductSearch(broadcast, featuredProducts.documents, searchText);
+  const { results, isSearching } = useDrawerProducts(broadcast, featuredProducts.documents, searchText);
   const stockProduct = results.find(({ product }) => product.id === stockProductId)?.product;
   const firstStoreResultIndex = results.findIndex(({ position }) => position === null);
 

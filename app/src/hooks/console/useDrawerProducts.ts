@@ -1,15 +1,12 @@
 import {
-  getSearchToken,
   isProductPublic,
-  matchesSearchQuery,
+  matchesProductSearch,
   normalizeText,
   type Broadcast,
   type Product,
 } from '@dangol/domain';
+import { useProductSearch } from '../products/useProductSearch';
 import { useDebouncedValue } from '../useDebouncedValue';
-import { useQuery } from '../useQuery';
-
-const MAX_STORE_RESULTS = 30;
 
 export interface DrawerProduct {
   product: Product;
@@ -18,23 +15,13 @@ export interface DrawerProduct {
 }
 
 /** The featured products that match `searchText` by name or number, then the store's other matches. */
-export function useProductSearch(
+export function useDrawerProducts(
   broadcast: Broadcast,
   featuredProducts: readonly Product[],
   searchText: string,
 ): { results: DrawerProduct[]; isSearching: boolean } {
   const debouncedText = useDebouncedValue(searchText);
-  const searchToken = getSearchToken(debouncedText);
-  const storeSearch = useQuery(
-    searchToken === null
-      ? null
-      : {
-          collection: 'products',
-          filters: [['search_tokens', 'array-contains', searchToken]],
-          limit: MAX_STORE_RESULTS,
-        },
-    { isCached: false },
-  );
+  const storeSearch = useProductSearch({ searchText: debouncedText, status: null });
 
   const featuredIds = broadcast.featured_product_ids;
   const searchedNumber = Number.parseInt(normalizeText(searchText), 10);
@@ -42,11 +29,11 @@ export function useProductSearch(
     .map((product) => ({ product, position: featuredIds.indexOf(product.id) + 1 }))
     .filter(
       ({ product, position }) =>
-        position === searchedNumber || matchesSearchQuery([product.name], searchText),
+        position === searchedNumber || matchesProductSearch(product.name, searchText),
     );
   const storeResults = storeSearch.documents
     .filter((product) => !featuredIds.includes(product.id) && isProductPublic(product))
-    .filter((product) => searchText !== '' && matchesSearchQuery([product.name], searchText))
+    .filter((product) => searchText !== '' && matchesProductSearch(product.name, searchText))
     .map((product) => ({ product, position: null }));
 
   return {

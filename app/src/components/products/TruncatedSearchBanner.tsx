@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import { useStrings } from '../../hooks/useStrings';
+import { MAX_PRODUCT_SEARCH_RESULTS } from '../../services/productQueries';
+import { Banner } from '../common';
+
+export function TruncatedSearchBanner(): ReactElement {
+  const { products } = useStrings();
+  return <Banner tone="info" message={products.searchTruncated(MAX_PRODUCT_SEARCH_RESULTS)} />;
+}
