@@ -63,6 +63,7 @@ const config: ExpoConfig = {
       projectId: process.env.FIREBASE_PROJECT_ID,
       appId: process.env.FIREBASE_APP_ID,
     },
+    legalUrls: { terms: process.env.TERMS_URL, privacy: process.env.PRIVACY_URL },
   },
 };
 

@@ -7,12 +7,15 @@ import { App } from './src/App';
 import { createAppServices } from './src/services/appServices';
 import { createPhoneServices } from './src/services/device/phoneServices';
 import { createFirebaseClients, parseFirebaseOptions } from './src/services/firebaseClients';
+import { parseLegalUrls } from './src/services/legalUrls';
 
 void SplashScreen.preventAutoHideAsync();
 
-const firebaseOptions = parseFirebaseOptions(
-  Constants.expoConfig?.extra?.firebase as Record<string, unknown> | undefined,
+const config: Partial<Record<string, Record<string, unknown>>> = Constants.expoConfig?.extra ?? {};
+const services = createAppServices(
+  createFirebaseClients(parseFirebaseOptions(config.firebase)),
+  createPhoneServices(),
+  parseLegalUrls(config.legalUrls),
 );
-const services = createAppServices(createFirebaseClients(firebaseOptions), createPhoneServices());
 
 registerRootComponent(() => createElement(SafeAreaProvider, null, createElement(App, { services })));

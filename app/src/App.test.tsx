@@ -90,3 +90,21 @@ it('clears every cache on sign-out', async () => {
   await waitFor(async () => expect(await listSessionKeys()).toEqual([]));
   expect(services.clearFileCaches).toHaveBeenCalled();
 });
+
+it('forgets the launch link on sign-out', async () => {
+  const { owner } = await backend.insertStore();
+  const services = await renderApp(backend, { user: owner, path: 'more' });
+  await screen.findByText(MORE_SCREEN_TEXT);
+
+  await signOut(services.auth);
+
+  await waitFor(() => expect(services.clearLaunchUrl).toHaveBeenCalled());
+});
+
+it('opens the privacy policy before sign-in', async () => {
+  const services = await renderApp(backend);
+
+  fireEvent.press(await screen.findByRole('link', { name: 'Privacy policy' }));
+
+  expect(services.openUrl).toHaveBeenCalledWith(services.legalUrls.privacy);
+});

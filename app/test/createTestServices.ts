@@ -3,6 +3,7 @@ import { cleanupAsync } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
 import { disableNetwork } from 'firebase/firestore';
+import { DEV_LEGAL_URLS } from '../../dev/app/devLegalUrls';
 import { createEmulatorClients } from '../../dev/app/emulatorClients';
 import type { DevAppConfig } from '../../dev/backend/appConfig';
 import { AppError } from '../src/lib/appError';
@@ -32,6 +33,7 @@ export function createTestServices(
     createEmulatorClients(appConfig, getReactNativePersistence(AsyncStorage), appName),
     {
       getLaunchUrl: () => null,
+      clearLaunchUrl: jest.fn(),
       openAuthSession: jest.fn().mockResolvedValue(null),
       openUrl: jest.fn().mockResolvedValue(undefined),
       openSystemSettings: jest.fn().mockResolvedValue(undefined),
@@ -45,6 +47,7 @@ export function createTestServices(
       DateTimePicker: () => null,
       ...deviceServices,
     },
+    DEV_LEGAL_URLS,
   );
   openServices.push(services);
   return services;

@@ -7,6 +7,7 @@ import { FONT_FAMILY } from '../../app/src/constants';
 import { createAppServices, type AppServices } from '../../app/src/services/appServices';
 import { createPhoneServices } from '../../app/src/services/device/phoneServices';
 import { signInOnFirstLaunch } from './autoSignIn';
+import { DEV_LEGAL_URLS } from './devLegalUrls';
 import { createEmulatorClients, fetchDevAppConfig } from './emulatorClients';
 
 /** The production services, pointed at the emulators. */
@@ -20,5 +21,6 @@ export async function launchOnPhone(): Promise<AppServices> {
   return createAppServices(
     clients,
     initialPath ? { ...phoneServices, getLaunchUrl: () => Linking.createURL(initialPath) } : phoneServices,
+    DEV_LEGAL_URLS,
   );
 }

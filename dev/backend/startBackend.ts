@@ -42,7 +42,8 @@ export interface Backend extends DevEnvironment {
   runScheduledJobs: () => Promise<void>;
   /** Stops the two Firestore triggers, for a caller that runs them elsewhere. */
   stopTriggers: () => void;
-  stop: () => Promise<void>;
+  /** `keepsDocuments` skips their deletion, which takes the emulator minutes for a large project. */
+  stop: (options?: { keepsDocuments?: boolean }) => Promise<void>;
 }
 
 function createAdjustableClock(): AdjustableClock {
@@ -91,12 +92,13 @@ export async function startBackend(): Promise<Backend> {
     network: network.faults,
     runScheduledJobs: () => runScheduledJobs(context),
     stopTriggers,
-    async stop() {
+    async stop({ keepsDocuments = false } = {}) {
       stopTriggers();
       server.close().closeAllConnections();
       await network.stop();
       // The emulator refuses while a transaction is open. That only costs memory, so it fails no test.
-      await project.deleteDocuments().catch((error: unknown) => console.warn(String(error)));
+      if (!keepsDocuments)
+        await project.deleteDocuments().catch((error: unknown) => console.warn(String(error)));
       await fakes.stop();
       await rm(mediaDirectory, { recursive: true, force: true });
     },

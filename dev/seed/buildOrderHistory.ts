@@ -155,6 +155,7 @@ export function buildOrderHistory(
       state,
       payment_due_at: createdAtMs + DAY_MS,
       refund_status: 'none',
+      refund_due_krw: 0,
       payment_event_ids: [],
       invite_award: null,
       history: buildHistory(state, createdAtMs, ageMs),

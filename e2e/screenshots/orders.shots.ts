@@ -113,6 +113,16 @@ test('order detail', async ({ shop, openApp, capture, language }) => {
   await capture('refund-due');
 });
 
+test('an order that was paid twice', async ({ backend, openApp, capture, language }) => {
+  const { store, owner } = await insertStore(backend.context);
+  const order = await placeFixtureOrder(backend.context, await insertProduct(backend.context, store.id));
+  const payment = { storeId: store.id, orderId: order.id, amountKrw: order.total_krw };
+  for (const eventId of ['first', 'second']) await backend.postWebhook('payment', { ...payment, eventId });
+  const page = await openApp({ user: owner, path: `/orders/${order.id}` });
+  await expect(page.getByText(CATALOGS[language].orders.detail.paidTwice)).toBeVisible();
+  await capture('paid-twice');
+});
+
 test('long names and the largest amount', async ({ backend, openApp, capture, language }) => {
   const { context } = backend;
   const { store, owner } = await insertStore(context);

@@ -62,6 +62,26 @@ test('the seller pins, the buyer orders in three taps, and sees the seller confi
   await expect(buyerPage.getByRole('heading', { name: 'Confirmed' })).toBeVisible();
 });
 
+test('a buyer sees a raised price before ordering, and keeps what they entered', async ({
+  page,
+  backend,
+}) => {
+  const { context } = backend;
+  const { store } = await insertStore(context);
+  const product = await insertProduct(context, store.id, { price_krw: 29_000 });
+  await signInReturningBuyer(page, backend, store);
+  await page.goto(`${getStoreUrl(context, store)}/products/${product.id}`);
+  await getButton(page, 'Buy').click();
+  await page.getByRole('spinbutton', { name: 'Quantity' }).fill('2');
+  await getCollection(context, 'products').doc(product.id).update({ price_krw: 35_000 });
+
+  await getButton(page, 'Place order').click();
+
+  await expect(page.getByRole('dialog')).toContainText(/The price has changed.*₩70,000/);
+  await getButton(page, 'Place order').click();
+  await expect(page.getByRole('dialog')).toContainText(/Amount to pay.*₩70,000/);
+});
+
 test('an invited friend browses, joins at checkout and places a first order', async ({ page, backend }) => {
   const { context } = backend;
   const { store } = await insertStore(context);

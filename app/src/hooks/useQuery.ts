@@ -3,7 +3,12 @@ import { getErrorMessage } from '../locales';
 import { openJoinedSource, openPagedSource } from '../services/database/listSources';
 import { createLiveList, IDLE_LIST, type LiveList } from '../services/database/liveList';
 import { createStoreDatabase, type StoreDatabase } from '../services/database/storeDatabase';
-import type { DocumentOf, ReadableCollection, StoreQuery } from '../services/database/storeQuery';
+import type {
+  DocumentOf,
+  QueryFilter,
+  ReadableCollection,
+  StoreQuery,
+} from '../services/database/storeQuery';
 import { listenerDropChanged } from '../state/connectionSlice';
 import { useAppDispatch, useAppSelector } from './useAppState';
 import { useServices } from './useServices';
@@ -13,7 +18,7 @@ const DEFAULT_PAGE_SIZE = 30;
 /** A client filter may discard most rows, so its later pages are larger. */
 const FILTERED_PAGE_SIZE = 250;
 /** Firestore's limit for the `in` operator. */
-const MAX_IDS_PER_QUERY = 30;
+const MAX_VALUES_PER_QUERY = 30;
 
 export interface QueryState {
   /** True until there is a result, cached or live, or an error. */
@@ -92,18 +97,32 @@ export function useQuery<Name extends ReadableCollection>(
   return useJoinedQueries(query ? [query] : [], options);
 }
 
+/** The live documents whose `field` has one of `values`, in no order. */
+export function useDocumentsByField<Name extends ReadableCollection>(
+  collection: Name,
+  field: QueryFilter<Name>[0],
+  values: readonly string[],
+  options: QueryOptions = {},
+): QueryResult<DocumentOf<Name>> {
+  const sortedValues = [...new Set(values)].sort();
+  const queryCount = Math.ceil(sortedValues.length / MAX_VALUES_PER_QUERY);
+  const queries = Array.from({ length: queryCount }, (_, queryIndex): StoreQuery<Name> => {
+    const startIndex = queryIndex * MAX_VALUES_PER_QUERY;
+    return {
+      collection,
+      filters: [[field, 'in', sortedValues.slice(startIndex, startIndex + MAX_VALUES_PER_QUERY)]],
+    };
+  });
+  return useJoinedQueries(queries, options);
+}
+
 /** The live documents with the given ids, in that order. Missing documents are left out. */
 export function useDocuments<Name extends ReadableCollection>(
   collection: Name,
   ids: readonly string[],
   options: QueryOptions = {},
 ): QueryResult<DocumentOf<Name>> {
-  const sortedIds = [...new Set(ids)].sort();
-  const queries = Array.from({ length: Math.ceil(sortedIds.length / MAX_IDS_PER_QUERY) }, (_, queryIndex) => {
-    const batchIds = sortedIds.slice(queryIndex * MAX_IDS_PER_QUERY, (queryIndex + 1) * MAX_IDS_PER_QUERY);
-    return { collection, filters: [['id', 'in', batchIds]] } as StoreQuery<Name>;
-  });
-  const result = useJoinedQueries(queries, options);
+  const result = useDocumentsByField(collection, 'id', ids, options);
   const documentsById = new Map(result.documents.map((document) => [document.id, document]));
   return { ...result, documents: ids.flatMap((id) => documentsById.get(id) ?? []) };
 }

@@ -1,7 +1,9 @@
 import type { StaffMember, Store } from '@dangol/domain';
+import { showToast } from '../components/common/Toast';
 import { signOutOfFirebase, type SessionUser } from '../services/session';
 import { useAppSelector } from './useAppState';
 import { useServices } from './useServices';
+import { useStrings } from './useStrings';
 
 export function useSessionUser(): SessionUser | null {
   return useAppSelector((state) => state.session.user);
@@ -28,5 +30,6 @@ export function useIsOwner(): boolean {
 /** Returns a function that signs out. The session then clears every cache and shows the Welcome screen. */
 export function useSignOut(): () => Promise<void> {
   const { auth } = useServices();
-  return () => signOutOfFirebase(auth);
+  const { errors } = useStrings().common;
+  return () => signOutOfFirebase(auth).catch(() => showToast(errors.unknown, 'error'));
 }

@@ -33,7 +33,7 @@ function restoreFromDevice(): AppThunk<Promise<void>> {
 
 /** Keeps the session and connection slices current. Returns the function that stops every listener. */
 export function startSession(): AppThunk<() => void> {
-  return (dispatch, getState, { auth, firestore, sellerClient, clearFileCaches }) => {
+  return (dispatch, getState, { auth, firestore, sellerClient, clearFileCaches, clearLaunchUrl }) => {
     let isStopped = false;
     let unsubscribeFromUser: (() => void) | undefined;
     let userSubscriptions: (() => void)[] = [];
@@ -83,6 +83,7 @@ export function startSession(): AppThunk<() => void> {
 
     function handleUser(user: SessionUser | null): void {
       const previousUserId = getState().session.user?.id;
+      if (previousUserId && user?.id !== previousUserId) clearLaunchUrl();
       dispatch(userChanged(user));
       if (user) syncServerClock();
       if (user?.id === previousUserId) return;

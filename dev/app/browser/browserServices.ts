@@ -102,6 +102,7 @@ function openAuthSession(url: string): Promise<string | null> {
 export function createBrowserServices(): DeviceServices {
   return {
     getLaunchUrl: () => window.location.href,
+    clearLaunchUrl: () => window.history.replaceState(null, '', '/'),
     openAuthSession,
     async openUrl(url) {
       window.open(url, '_blank', 'noopener');

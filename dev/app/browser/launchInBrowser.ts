@@ -3,6 +3,7 @@ import { browserLocalPersistence, signInWithCustomToken } from 'firebase/auth';
 import { createAppServices, type AppServices } from '../../../app/src/services/appServices';
 import { writeLanguageOverride } from '../../../app/src/services/deviceStorage';
 import { signInOnFirstLaunch } from '../autoSignIn';
+import { DEV_LEGAL_URLS } from '../devLegalUrls';
 import { createEmulatorClients, fetchDevAppConfig } from '../emulatorClients';
 import { createBrowserServices } from './browserServices';
 import { preparePage } from './preparePage';
@@ -44,5 +45,5 @@ export async function launchInBrowser(): Promise<AppServices> {
     if (initialPath && window.location.pathname === '/')
       window.history.replaceState(null, '', `/${initialPath}`);
   }
-  return createAppServices(clients, createBrowserServices());
+  return createAppServices(clients, createBrowserServices(), DEV_LEGAL_URLS);
 }

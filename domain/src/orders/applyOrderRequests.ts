@@ -13,7 +13,7 @@ function applyOrderRequest(state: SalesState, request: OrderRequest, nowMs: numb
     case 'payment':
       return applyPayment(state, order, request, nowMs);
     case 'refund':
-      return applyRefund(state, order);
+      return applyRefund(state, order, request);
   }
 }
 

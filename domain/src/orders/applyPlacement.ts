@@ -107,6 +107,7 @@ function createOrder(
     state: 'pending',
     payment_due_at: nowMs + state.store.payment_deadline_hours * HOUR_MS,
     refund_status: 'none',
+    refund_due_krw: 0,
     payment_event_ids: [],
     invite_award: null,
     history: [{ state: 'pending', at: nowMs, actor: BUYER_ACTOR }],
@@ -129,6 +130,7 @@ export function applyPlacement(state: SalesState, request: PlacementRequest, now
   if (typeof reservation === 'string') return rejectPlacement(reservation);
   const order = createOrder(state, request, buyer, reservation.items, nowMs);
   if (order.total_krw < 0) return rejectPlacement('invalid_request');
+  if (order.total_krw > (request.maxTotalKrw ?? Infinity)) return rejectPlacement('price_increased');
 
   state.nextOrderNumber += 1;
   reservation.reducedProducts.forEach((product) => state.products.set(product.id, product));

@@ -1,7 +1,13 @@
 import { applyStockDelta } from '../products';
 import { awardInvitePoints, reverseOrderPoints } from './applyPoints';
 import type { Order } from './order';
-import type { OrderResult, PaymentRequest, SalesState, TransitionRequest } from './orderRequest';
+import type {
+  OrderResult,
+  PaymentRequest,
+  RefundRequest,
+  SalesState,
+  TransitionRequest,
+} from './orderRequest';
 import { canTransitionOrder, isPaymentReceived } from './orderState';
 
 export function saveOrder(state: SalesState, order: Order): OrderResult {
@@ -26,6 +32,12 @@ function restoreStock(state: SalesState, order: Order): void {
     const restockedProduct = product && applyStockDelta(product, item.variant_id, item.qty);
     if (restockedProduct) state.products.set(restockedProduct.id, restockedProduct);
   }
+}
+
+/** Adds one payment of the order's total to what the seller has to return. */
+function addRefundDue(order: Order): Order {
+  if (order.total_krw === 0) return order;
+  return { ...order, refund_status: 'due', refund_due_krw: order.refund_due_krw + order.total_krw };
 }
 
 export function applyTransition(
@@ -54,7 +66,7 @@ export function applyTransition(
     reverseOrderPoints(state, order, nowMs);
     if (isPaymentReceived(order.state)) {
       updateBuyerTotals(state, order, -1);
-      changedOrder.refund_status = order.total_krw > 0 ? 'due' : 'none';
+      return saveOrder(state, addRefundDue(changedOrder));
     }
   }
   return saveOrder(state, changedOrder);
@@ -79,12 +91,14 @@ export function applyPayment(
     );
   }
   // The first event for an order that the seller marked paid by hand reports that same money.
-  const isAlreadyCounted = order.payment_event_ids.length === 0 && order.refund_status !== 'none';
-  const isRefundDue = order.state === 'cancelled' && !isAlreadyCounted;
-  return saveOrder(state, isRefundDue ? { ...recordedOrder, refund_status: 'due' } : recordedOrder);
+  const isAlreadyCounted =
+    order.payment_event_ids.length === 0 && order.history.some((entry) => entry.state === 'paid');
+  return saveOrder(state, isAlreadyCounted ? recordedOrder : addRefundDue(recordedOrder));
 }
 
-export function applyRefund(state: SalesState, order: Order): OrderResult {
+export function applyRefund(state: SalesState, order: Order, { amountKrw }: RefundRequest): OrderResult {
   if (order.refund_status === 'none') return { order, errorCode: 'no_refund_due' };
-  return saveOrder(state, { ...order, refund_status: 'refunded' });
+  if (order.refund_status === 'refunded') return { order, errorCode: null };
+  if (amountKrw !== order.refund_due_krw) return { order, errorCode: 'refund_amount_changed' };
+  return saveOrder(state, { ...order, refund_status: 'refunded', refund_due_krw: 0 });
 }

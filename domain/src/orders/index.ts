@@ -30,5 +30,5 @@ export interface OrderActions {
     input: { orderIds: string[]; toState: OrderState; expectedState?: OrderState };
     output: { failures: OrderTransitionFailure[] };
   };
-  markOrderRefunded: { input: { orderId: string }; output: EmptyObject };
+  markOrderRefunded: { input: { orderId: string; amountKrw: number }; output: EmptyObject };
 }

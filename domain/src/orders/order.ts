@@ -63,8 +63,10 @@ export interface Order extends StoreDocument {
   payment_due_at: number;
   /** The gateway's payment events for this order, which tell a repeated event from a second payment. */
   payment_event_ids: string[];
-  /** `due` when money was received for an order that is cancelled. */
+  /** `due` when money was received for an order that is cancelled, or received twice. */
   refund_status: 'none' | 'due' | 'refunded';
+  /** What the seller has yet to return. Zero unless `refund_status` is `due`. */
+  refund_due_krw: number;
   /** The invite points that paying this order earned for the buyer's inviter. */
   invite_award: { inviter_id: string; points: number } | null;
   history: OrderHistoryEntry[];

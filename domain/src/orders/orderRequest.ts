@@ -16,6 +16,8 @@ export interface PlacementRequest {
   memberId: string;
   lines: OrderLineRequest[];
   pointsToUse: number;
+  /** The total that the buyer was shown. An order that would cost more is refused. */
+  maxTotalKrw?: number;
   payMethod: PayMethod;
   depositorName: string | null;
   encryptedAddress: string;
@@ -40,6 +42,8 @@ export interface PaymentRequest {
 export interface RefundRequest {
   type: 'refund';
   orderId: string;
+  /** The amount due that the seller saw. It may have grown since. */
+  amountKrw: number;
 }
 
 export type OrderRequest = PlacementRequest | TransitionRequest | PaymentRequest | RefundRequest;
@@ -47,11 +51,13 @@ export type OrderRequest = PlacementRequest | TransitionRequest | PaymentRequest
 export type OrderErrorCode =
   | 'out_of_stock'
   | 'product_unavailable'
+  | 'price_increased'
   | 'insufficient_points'
   | 'store_closed'
   | `order_is_${OrderState}`
   | 'payment_amount_mismatch'
-  | 'no_refund_due';
+  | 'no_refund_due'
+  | 'refund_amount_changed';
 
 export type OrderRejectionCode = OrderErrorCode | 'not_found' | 'unauthenticated' | 'invalid_request';
 

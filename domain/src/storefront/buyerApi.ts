@@ -46,6 +46,8 @@ export interface BuyerOrderRequest {
   requestId: string;
   lines: { productId: string; variantId: string | null; quantity: number }[];
   pointsToUse: number;
+  /** The total that the buyer was shown. An order that would cost more is refused with `price_increased`. */
+  maxTotalKrw?: number;
   payMethod: PayMethod;
   depositorName: string | null;
   address: ShippingAddress;

@@ -85,6 +85,15 @@ describe('saveBroadcast', () => {
     expect(await scenario.getBroadcast(broadcastId)).toEqual(created);
   });
 
+  it('updates the created broadcast when its form is edited and saved again', async () => {
+    const scenario = await createBroadcastScenario();
+    const { broadcastId } = await saveBroadcast(scenario, {}, 'same-form');
+
+    await saveBroadcast(scenario, { title: 'Winter sale' }, 'same-form');
+
+    expect((await scenario.getBroadcast(broadcastId)).title).toBe('Winter sale');
+  });
+
   it('refuses a disconnected channel', async () => {
     const scenario = await createBroadcastScenario();
     await insertYouTubeChannel(scenario, 'disconnected');

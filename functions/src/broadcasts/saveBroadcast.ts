@@ -83,16 +83,18 @@ export async function saveBroadcast(
   const fields = await resolveBroadcastFields(context, storeId, input);
   const broadcastId = input.broadcastId ?? idempotencyKey;
   await context.firestore.runTransaction(async (transaction) => {
-    if (input.broadcastId === null) {
-      if (await findDocument(context, 'broadcasts', broadcastId, transaction)) return;
-      assertValidInput(input, null, context.clock.getNowMs());
+    // Every save of one form has the same request id, so a repeat updates what the first one created.
+    const savedBroadcast =
+      input.broadcastId === null
+        ? await findDocument(context, 'broadcasts', broadcastId, transaction)
+        : await getStoreDocument(context, 'broadcasts', storeId, broadcastId, transaction);
+    if (savedBroadcast) assertBroadcastEditable(savedBroadcast);
+    assertValidInput(input, savedBroadcast, context.clock.getNowMs());
+    if (savedBroadcast) {
+      updateBroadcast(context, transaction, savedBroadcast, fields);
+    } else {
       const broadcast = createBroadcastDocument(context, { ...fields, id: broadcastId, store_id: storeId });
       setDocument(context, transaction, 'broadcasts', broadcast);
-    } else {
-      const broadcast = await getStoreDocument(context, 'broadcasts', storeId, broadcastId, transaction);
-      assertBroadcastEditable(broadcast);
-      assertValidInput(input, broadcast, context.clock.getNowMs());
-      updateBroadcast(context, transaction, broadcast, fields);
     }
   });
   return { broadcastId };

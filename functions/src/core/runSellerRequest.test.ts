@@ -122,7 +122,9 @@ describe('input checks', () => {
     const server = await createTestServer();
     const { owner } = await insertStore(server.context);
 
-    await expect(server.callAction(owner, 'markOrderRefunded', { orderId: 'a/b/c' })).rejects.toMatchObject({
+    await expect(
+      server.callAction(owner, 'markOrderRefunded', { orderId: 'a/b/c', amountKrw: 1 }),
+    ).rejects.toMatchObject({
       code: 'invalid_request',
     });
   });

@@ -33,6 +33,15 @@ describe('clips', () => {
     });
   });
 
+  it('updates the created clip when its form is edited and saved again', async () => {
+    const { server, context, staff, clip } = await setUpClip();
+    const { clipId } = await server.callAction(staff, 'saveClip', { ...clip, clipId: null }, 'same-form');
+
+    await server.callAction(staff, 'saveClip', { ...clip, clipId: null, title: 'New title' }, 'same-form');
+
+    expect(await findDocument(context, 'short_clips', clipId)).toMatchObject({ title: 'New title' });
+  });
+
   it("does not link another store's product", async () => {
     const { server, context, staff, product, clip } = await setUpClip();
     const otherProduct = await insertProduct(context, 'otherStore');

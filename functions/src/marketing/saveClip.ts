@@ -1,6 +1,5 @@
 import type { SellerActionInput } from '@dangol/domain';
-import { findStoreDocuments, getCollection, getStoreDocument, setDocument } from '../core/documents';
-import { runTransactionOnce } from '../core/runTransactionOnce';
+import { findDocument, findStoreDocuments, getStoreDocument, setDocument } from '../core/documents';
 import type { StaffCaller } from '../core/sellerAction';
 import type { ServerContext } from '../core/serverContext';
 import { enqueueMediaRemoval } from '../media/enqueueMediaRemoval';
@@ -8,15 +7,16 @@ import { assertStoreMediaUrls } from '../media/mediaUrls';
 
 export function saveClip(
   context: ServerContext,
-  caller: StaffCaller,
+  { storeId, idempotencyKey }: StaffCaller,
   input: SellerActionInput<'saveClip'>,
 ): Promise<{ clipId: string }> {
-  const { storeId } = caller;
-  return runTransactionOnce(context, caller, async (transaction) => {
+  const clipId = input.clipId ?? idempotencyKey;
+  return context.firestore.runTransaction(async (transaction) => {
+    // Every save of one form has the same request id, so a repeat updates what the first one created.
     const storedClip =
       input.clipId === null
-        ? null
-        : await getStoreDocument(context, 'short_clips', storeId, input.clipId, transaction);
+        ? await findDocument(context, 'short_clips', clipId, transaction)
+        : await getStoreDocument(context, 'short_clips', storeId, clipId, transaction);
     const storedUrls = storedClip ? [storedClip.video_url, storedClip.thumb_url] : [];
     const urls = [input.videoUrl, input.thumbUrl];
     assertStoreMediaUrls(
@@ -33,7 +33,6 @@ export function saveClip(
       transaction,
     );
 
-    const clipId = storedClip?.id ?? getCollection(context, 'short_clips').doc().id;
     setDocument(context, transaction, 'short_clips', {
       id: clipId,
       store_id: storeId,

@@ -1,14 +1,28 @@
-import type { EmptyObject, Order } from '@dangol/domain';
-import { getStoreDocument, listDocuments, queryStoreDocuments, setDocument } from '../core/documents';
+import type { EmptyObject, Member, OrderState } from '@dangol/domain';
+import type { Transaction } from 'firebase-admin/firestore';
+import { getStoreDocument, queryStoreDocuments, setDocument } from '../core/documents';
 import { RequestError } from '../core/requestError';
 import type { StaffCaller } from '../core/sellerAction';
 import type { ServerContext } from '../core/serverContext';
 import { enqueueOutboxMessage } from '../outbox/enqueueOutboxMessage';
 import { eraseMemberRecordsHandler } from './eraseMemberRecords';
 
-/** Whether the seller still needs the buyer's details to ship or refund `order`. */
-function isOrderOpen(order: Order): boolean {
-  return order.state === 'cancelled' ? order.refund_status === 'due' : order.state !== 'shipped';
+const UNFINISHED_STATES: readonly OrderState[] = ['pending', 'paid', 'confirmed'];
+
+/** Whether the seller still needs the member's details to ship or refund an order. */
+async function hasOpenOrder(
+  context: ServerContext,
+  transaction: Transaction,
+  member: Member,
+): Promise<boolean> {
+  const orders = queryStoreDocuments(context, 'orders', member.store_id)
+    .where('member_id', '==', member.id)
+    .limit(1);
+  const snapshots = await Promise.all([
+    transaction.get(orders.where('state', 'in', UNFINISHED_STATES)),
+    transaction.get(orders.where('refund_status', '==', 'due')),
+  ]);
+  return snapshots.some((snapshot) => !snapshot.empty);
 }
 
 /** Erases the member's own document at once. The outbox then erases the copies in other collections. */
@@ -20,11 +34,7 @@ export function eraseMember(
   return context.firestore.runTransaction(async (transaction) => {
     const member = await getStoreDocument(context, 'members', storeId, memberId, transaction);
     if (member.erased_at !== null) return {};
-    const orders = await listDocuments(
-      queryStoreDocuments(context, 'orders', storeId).where('member_id', '==', memberId),
-      transaction,
-    );
-    if (orders.some(isOrderOpen)) {
+    if (await hasOpenOrder(context, transaction, member)) {
       throw new RequestError(
         'member_has_open_orders',
         `Member has orders to ship or refund: memberId=${memberId}`,

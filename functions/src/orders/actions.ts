@@ -17,7 +17,7 @@ export const orderActions: SellerActionTable<OrderActions> = {
   },
   markOrderRefunded: {
     requiredRole: 'staff',
-    schema: z.object({ orderId: documentIdSchema }),
+    schema: z.object({ orderId: documentIdSchema, amountKrw: z.int().min(0) }),
     run: markOrderRefunded,
   },
 };

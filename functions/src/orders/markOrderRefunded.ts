@@ -1,4 +1,4 @@
-import type { EmptyObject } from '@dangol/domain';
+import type { EmptyObject, SellerActionInput } from '@dangol/domain';
 import type { StaffCaller } from '../core/sellerAction';
 import type { ServerContext } from '../core/serverContext';
 import { runOrderRequest } from './submitOrderRequest';
@@ -6,8 +6,8 @@ import { runOrderRequest } from './submitOrderRequest';
 export async function markOrderRefunded(
   context: ServerContext,
   caller: StaffCaller,
-  { orderId }: { orderId: string },
+  input: SellerActionInput<'markOrderRefunded'>,
 ): Promise<EmptyObject> {
-  await runOrderRequest(context, caller.storeId, { type: 'refund', orderId });
+  await runOrderRequest(context, caller.storeId, { type: 'refund', ...input });
   return {};
 }

@@ -52,7 +52,7 @@ it('does not ask for a second refund when that payment is repeated', async () =>
   const shop = await createTestShop();
   const order = await shop.placeOrder({ state: 'cancelled' });
   await postPayment(shop, order);
-  await shop.callAction(shop.owner, 'markOrderRefunded', { orderId: order.id });
+  await shop.callAction(shop.owner, 'markOrderRefunded', { orderId: order.id, amountKrw: order.total_krw });
 
   await postPayment(shop, order);
 
@@ -63,7 +63,7 @@ it('asks for another refund when a refunded order is paid again', async () => {
   const shop = await createTestShop();
   const order = await shop.placeOrder({ state: 'cancelled' });
   await postPayment(shop, order);
-  await shop.callAction(shop.owner, 'markOrderRefunded', { orderId: order.id });
+  await shop.callAction(shop.owner, 'markOrderRefunded', { orderId: order.id, amountKrw: order.total_krw });
 
   await postPayment(shop, order, { eventId: 'second-payment' });
 
@@ -74,9 +74,47 @@ it('asks for no second refund when a payment that the seller recorded by hand is
   const shop = await createTestShop();
   const order = await shop.placeOrder({ state: 'paid' });
   await shop.transitionOrder(order, 'cancelled');
-  await shop.callAction(shop.owner, 'markOrderRefunded', { orderId: order.id });
+  await shop.callAction(shop.owner, 'markOrderRefunded', { orderId: order.id, amountKrw: order.total_krw });
 
   await postPayment(shop, order);
 
   expect((await shop.getOrder(order)).refund_status).toBe('refunded');
+});
+
+async function payTwice(shop) {
+  const order = await shop.placeOrder();
+  await postPayment(shop, order);
+  await postPayment(shop, order, { eventId: 'second-payment' });
+  return order;
+}
+
+it('makes a refund of the second payment due when an order is paid twice', async () => {
+  const shop = await createTestShop();
+
+  const order = await payTwice(shop);
+
+  expect(await shop.getOrder(order)).toMatchObject({
+    state: 'paid',
+    refund_status: 'due',
+    refund_due_krw: order.total_krw,
+  });
+});
+
+it('owes both payments when an order that was paid twice is cancelled', async () => {
+  const shop = await createTestShop();
+  const order = await payTwice(shop);
+
+  await shop.transitionOrder(order, 'cancelled');
+
+  expect((await shop.getOrder(order)).refund_due_krw).toBe(2 * order.total_krw);
+});
+
+it('refuses to mark a refund of less than is due', async () => {
+  const shop = await createTestShop();
+  const order = await payTwice(shop);
+  await shop.transitionOrder(order, 'cancelled');
+
+  await expect(
+    shop.callAction(shop.owner, 'markOrderRefunded', { orderId: order.id, amountKrw: order.total_krw }),
+  ).rejects.toMatchObject({ code: 'refund_amount_changed' });
 });

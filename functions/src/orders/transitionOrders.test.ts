@@ -141,7 +141,10 @@ describe('refunds', () => {
     const orders = [await shop.placeOrder({ state: 'paid' }), await shop.placeOrder({ state: 'paid' })];
     await Promise.all(orders.map((order) => shop.transitionOrder(order, 'cancelled')));
 
-    await shop.callAction(shop.owner, 'markOrderRefunded', { orderId: orders[0].id });
+    await shop.callAction(shop.owner, 'markOrderRefunded', {
+      orderId: orders[0].id,
+      amountKrw: orders[0].total_krw,
+    });
 
     expect((await shop.getOrderSummary()).refund_due_count).toBe(1);
   });
@@ -151,7 +154,7 @@ describe('refunds', () => {
     const order = await shop.placeOrder({ state: 'cancelled' });
 
     await expect(
-      shop.callAction(shop.owner, 'markOrderRefunded', { orderId: order.id }),
+      shop.callAction(shop.owner, 'markOrderRefunded', { orderId: order.id, amountKrw: order.total_krw }),
     ).rejects.toMatchObject({ code: 'no_refund_due' });
   });
 });

@@ -4,7 +4,7 @@ import { RequestError } from '../core/requestError';
 import { runTransactionOnce } from '../core/runTransactionOnce';
 import type { StaffCaller } from '../core/sellerAction';
 import type { ServerContext } from '../core/serverContext';
-import { buildNewProduct } from './buildProduct';
+import { buildBlankProduct, buildUpdatedProduct } from './buildProduct';
 
 export function addSupplierItem(
   context: ServerContext,
@@ -31,7 +31,7 @@ export function addSupplierItem(
       );
     }
 
-    const product = buildNewProduct(context, caller.storeId, {
+    const product = buildUpdatedProduct(buildBlankProduct(context, caller.storeId), {
       name: item.name,
       description: '',
       priceKrw: item.suggested_price_krw,

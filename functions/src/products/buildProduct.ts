@@ -27,8 +27,7 @@ export function buildUpdatedProduct(product: Product, input: ProductInput): Prod
   return applyProductInput(product, input, () => createReadableCode(VARIANT_ID_LENGTH));
 }
 
-/** Returns the document without writing it. Check `input.images` with `assertProductImages` first. */
-export function buildNewProduct(context: ServerContext, storeId: string, input: ProductInput): Product {
+export function buildBlankProduct(context: ServerContext, storeId: string): Product {
   const identity = { id: getCollection(context, 'products').doc().id, store_id: storeId };
-  return buildUpdatedProduct(createBlankProduct(identity, context.clock.getNowMs()), input);
+  return createBlankProduct(identity, context.clock.getNowMs());
 }

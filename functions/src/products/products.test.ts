@@ -84,6 +84,25 @@ describe('createProduct', () => {
     ).toHaveLength(1);
   });
 
+  it('updates the created product when its form is edited and saved again', async () => {
+    const { server, staff, findProduct } = await setUpProduct();
+    const { productId } = await server.callAction(
+      staff,
+      'createProduct',
+      { ...COAT, stockDelta: 5 },
+      'same-form',
+    );
+
+    await server.callAction(
+      staff,
+      'createProduct',
+      { ...COAT, name: 'Long coat', stockDelta: 7 },
+      'same-form',
+    );
+
+    expect(await findProduct(productId)).toMatchObject({ name: 'Long coat', stock: 7 });
+  });
+
   it.each<[string, Partial<ProductInput>]>([
     ['a blank name', { name: ' \u200b' }],
     ['a price above the limit', { priceKrw: MAX_PRICE_KRW + 1 }],

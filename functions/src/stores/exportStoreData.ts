@@ -38,7 +38,7 @@ const QUERY_LIMIT = 500;
 const MAX_PAGE_RECORDS = 2000;
 /** At three bytes for a Hangul character, this stays far below the callable response limit. */
 const MAX_PAGE_CHARACTERS = 2_000_000;
-const OMITTED_FIELD_PATTERN = /_(enc|hash|token|tokens)$|^(stream|order)_key$/;
+const OMITTED_FIELD_PATTERN = /_(enc|hash|token|tokens)$|^(stream_key|order_key|search_index)$/;
 
 /** Decrypts the personal data that belongs to the seller, and leaves out secrets and search indexes. */
 function serializeRecord(context: ServerContext, document: StoreDocument): string {

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useForm } from '../../hooks/useForm';
+import { useFormRequestId } from '../../hooks/useFormRequestId';
 import { useMediaUpload } from '../../hooks/useMediaUpload';
 import { useDocuments } from '../../hooks/useQuery';
 import { useCallSellerAction } from '../../hooks/useSellerAction';
@@ -79,6 +80,7 @@ export function ClipForm({ clip }: { clip: ShortClip | null }): ReactElement {
   const video = useMediaUpload({ kind: 'clip', initialUrls: clip ? [clip.video_url] : [] });
   const cover = useMediaUpload({ kind: 'cover', initialUrls: clip?.thumb_url ? [clip.thumb_url] : [] });
   const [videoUrl] = video.urls;
+  const { requestId } = useFormRequestId();
 
   const form = useForm({
     // `video` holds no value. It names the field that the missing-video error belongs to.
@@ -90,13 +92,14 @@ export function ClipForm({ clip }: { clip: ShortClip | null }): ReactElement {
     messages: strings.fieldErrors,
     async onSubmit({ title, productIds }) {
       if (!videoUrl) return;
-      await callAction('saveClip', {
+      const input = {
         clipId: clip?.id ?? null,
         title,
         productIds,
         videoUrl,
         thumbUrl: cover.urls[0] ?? null,
-      });
+      };
+      await callAction('saveClip', input, { requestId });
       showToast(strings.savedToast);
       navigation.goBack();
     },

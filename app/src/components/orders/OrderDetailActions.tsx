@@ -28,7 +28,11 @@ export function OrderDetailActions({ order }: { order: Order }): ReactElement {
         isVisible={isConfirmingCancel}
         isDestructive
         title={detail.cancelTitle(order.number)}
-        message={isRefundNeeded ? detail.cancelPaid(formatWon(order.total_krw)) : detail.cancelUnpaid}
+        message={
+          isRefundNeeded
+            ? detail.cancelPaid(formatWon(order.total_krw + order.refund_due_krw))
+            : detail.cancelUnpaid
+        }
         cancelLabel={detail.keepOrder}
         confirmLabel={cancel.label}
         isLoading={cancel.isLoading}

@@ -56,8 +56,11 @@ function OrderStepper({ order }: { order: Order }): ReactElement {
 function OrderNotice({ order, nowMs }: OrderProgressProps): ReactElement | null {
   const { detail } = useStrings().orders;
   const dueTime = useDateFormat().formatDateTime(order.payment_due_at, nowMs);
-  if (order.refund_status === 'due')
-    return <Banner tone="danger" message={detail.refundOwed(formatWon(order.total_krw))} />;
+  if (order.refund_status === 'due') {
+    const isPaidTwice = order.state !== 'cancelled' || order.refund_due_krw > order.total_krw;
+    const message = detail.refundOwed(formatWon(order.refund_due_krw));
+    return <Banner tone="danger" title={isPaidTwice ? detail.paidTwice : undefined} message={message} />;
+  }
   if (order.state === 'cancelled') return <Banner tone="neutral" message={detail.cancelledNote} />;
   if (isOrderOverdue(order, nowMs))
     return <Banner tone="danger" icon="time-outline" message={detail.overdueSince(dueTime)} />;

@@ -9,6 +9,7 @@ export function OrderStatusPill({ order, nowMs }: { order: Order; nowMs: number 
   if (isOrderOverdue(order, nowMs)) return <Pill label={orders.overdue} tone="danger" icon="time-outline" />;
   if (order.refund_status === 'due')
     return <Pill label={orders.refundDue} tone="danger" icon="return-down-back" />;
-  if (order.refund_status === 'refunded') return <Pill label={orders.refunded} />;
+  if (order.state === 'cancelled' && order.refund_status === 'refunded')
+    return <Pill label={orders.refunded} />;
   return <OrderStatePill state={order.state} />;
 }

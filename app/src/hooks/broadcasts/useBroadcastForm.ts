@@ -9,6 +9,7 @@ import {
   type VideoChannelKind,
 } from '@dangol/domain';
 import { useForm, type Form } from '../useForm';
+import { useFormRequestId } from '../useFormRequestId';
 import { useMediaUpload, type MediaUploadState } from '../useMediaUpload';
 import { useDocuments } from '../useQuery';
 import { useCallSellerAction } from '../useSellerAction';
@@ -67,6 +68,7 @@ export function useBroadcastForm(options: BroadcastFormOptions): BroadcastFormSt
   const { savedBroadcast, template, channels, onSaved } = options;
   const strings = useStrings().broadcasts.form;
   const callAction = useCallSellerAction();
+  const { requestId } = useFormRequestId();
   const nowMs = useServerNow(MINUTE_MS);
   const cover = useMediaUpload({
     kind: 'cover',
@@ -78,14 +80,15 @@ export function useBroadcastForm(options: BroadcastFormOptions): BroadcastFormSt
     messages: strings.messages,
     errorFields: { broadcast_time_invalid: 'scheduledAt' },
     async onSubmit(values) {
-      const { broadcastId } = await callAction('saveBroadcast', {
+      const input = {
         ...values,
         broadcastId: savedBroadcast?.id ?? null,
         coverUrl: cover.urls[0] ?? null,
         videoChannelKinds: listUsableKinds(channels).filter((kind) =>
           values.videoChannelKinds.includes(kind),
         ),
-      });
+      };
+      const { broadcastId } = await callAction('saveBroadcast', input, { requestId });
       onSaved(broadcastId);
     },
   });

@@ -1,11 +1,22 @@
 import type { ChatMute } from '@dangol/domain';
 import { showToast } from '../../components/common';
-import { useQuery } from '../useQuery';
+import { CHAT_WINDOW_SIZE } from '../../services/chatQueries';
+import type { StoreQuery } from '../../services/database/storeQuery';
+import { usePagedQuery, useQuery, type QueryResult } from '../useQuery';
 import { useSellerAction } from '../useSellerAction';
 import { useStrings } from '../useStrings';
 
-export function useChatMutes(): ChatMute[] {
-  return useQuery({ collection: 'chat_mutes' }).documents;
+const MUTE_QUERY: StoreQuery<'chat_mutes'> = { collection: 'chat_mutes', orderBy: [['created_at', 'desc']] };
+
+/** Newest first. */
+export function useChatMutes(): QueryResult<ChatMute> {
+  return usePagedQuery(MUTE_QUERY);
+}
+
+/** A muted viewer writes no more messages, so the newest mutes cover the authors that the feed shows. */
+export function useRecentlyMutedMemberIds(): ReadonlySet<string | null> {
+  const { documents } = useQuery({ ...MUTE_QUERY, limit: CHAT_WINDOW_SIZE });
+  return new Set(documents.map((mute) => mute.member_id));
 }
 
 interface MuteAction {

@@ -42,6 +42,9 @@ export function usePendingOrderCount(): number {
   return useAppSelector(selectPendingOrderCount);
 }
 
+/** Zero until all the orders have loaded, so that no partial count is shown. */
 export function useSoldCount(productId: string): number {
-  return useAppSelector((state) => selectSoldCount(state, productId));
+  return useAppSelector((state) =>
+    state.console.orderFeed.hasAllOrders ? selectSoldCount(state, productId) : 0,
+  );
 }

@@ -1,5 +1,6 @@
 import { BLANK_PRODUCT_FORM_VALUES, parseProductForm, type ProductFormResult } from '@dangol/domain';
 import { useForm, type Form } from '../useForm';
+import { useFormRequestId } from '../useFormRequestId';
 import { useMediaUpload, type MediaUploadState } from '../useMediaUpload';
 import { useCallSellerAction } from '../useSellerAction';
 import { useStrings } from '../useStrings';
@@ -20,6 +21,7 @@ export function useQuickAddForm(onCreated: (productId: string) => void): {
   photo: MediaUploadState;
 } {
   const callAction = useCallSellerAction();
+  const { requestId } = useFormRequestId();
   const photo = useMediaUpload({ kind: 'product_image' });
   const form = useForm({
     initialValues: { name: '', priceText: '', stockText: '' },
@@ -31,7 +33,11 @@ export function useQuickAddForm(onCreated: (productId: string) => void): {
     async onSubmit(values) {
       const { input } = parseQuickAdd(values);
       if (!input) return;
-      const { productId } = await callAction('createProduct', { ...input, images: photo.urls });
+      const { productId } = await callAction(
+        'createProduct',
+        { ...input, images: photo.urls },
+        { requestId },
+      );
       onCreated(productId);
     },
   });

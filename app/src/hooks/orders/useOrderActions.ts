@@ -19,7 +19,7 @@ export interface OrderAction {
 }
 
 interface OrderActions {
-  /** The next state, or the refund of a cancelled order. Null when the order is finished. */
+  /** The next state, or first a refund that is due. Null when the order is finished. */
   forward: OrderAction | null;
   cancel: OrderAction;
 }
@@ -49,7 +49,7 @@ export function useOrderActions(order: Order): OrderActions {
   }
 
   async function markRefunded(): Promise<void> {
-    const { isSuccess } = await refundRequest.run({ orderId: order.id });
+    const { isSuccess } = await refundRequest.run({ orderId: order.id, amountKrw: order.refund_due_krw });
     if (isSuccess) showToast(strings.orders.refundRecorded(order.number));
   }
 

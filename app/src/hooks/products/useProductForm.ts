@@ -9,8 +9,8 @@ import {
   type ProductFormValues,
 } from '@dangol/domain';
 import { useRef, useState } from 'react';
-import { createClientId } from '../../lib/clientId';
 import { useForm, type Form } from '../useForm';
+import { useFormRequestId } from '../useFormRequestId';
 import { useMediaUpload, type MediaUploadState } from '../useMediaUpload';
 import { useCallSellerAction } from '../useSellerAction';
 import { useStrings } from '../useStrings';
@@ -56,8 +56,7 @@ export function useProductForm(
   const callAction = useCallSellerAction();
   // Stock differences are relative to what the form first showed, however the live document changes.
   const [openedProduct] = useState(source.mode === 'edit' ? source.product : null);
-  // The server applies a stock difference once per request id, even if the form changes between two saves.
-  const [requestId] = useState(createClientId);
+  const { requestId, renewRequestId } = useFormRequestId();
   const nextStepRef = useRef<NextStep>('close');
   const initialUrls = source.mode === 'new' ? [] : source.product.images;
   const media = useMediaUpload({ kind: 'product_image', initialUrls, maxCount: MAX_PRODUCT_IMAGES });
@@ -79,11 +78,12 @@ export function useProductForm(
           { requestId },
         );
       } else {
-        await callAction('createProduct', productInput);
+        await callAction('createProduct', productInput, { requestId });
       }
       if (nextStep === 'addAnother') {
         form.reset({ ...BLANK_PRODUCT_FORM_VALUES, status: values.status });
         media.reset();
+        renewRequestId();
       }
       onSaved(input.name, nextStep);
     },

@@ -1,6 +1,7 @@
 import type { SupplierBrand, SupplierItem } from '@dangol/domain';
+import { useState } from 'react';
 import { useIsOffline } from '../useConnection';
-import { usePagedQuery, useQuery, type QueryResult } from '../useQuery';
+import { useDocumentsByField, usePagedQuery, useQuery, type QueryResult } from '../useQuery';
 
 interface SupplierCatalogue {
   brands: SupplierBrand[];
@@ -25,7 +26,13 @@ export function useSupplierCatalogue(brandName: string | null): SupplierCatalogu
     },
     { isCached: queriedBrandName === null },
   );
-  const copies = useQuery({ collection: 'products', filters: [['supplier_item_id', '>', '']] });
+  const itemIds = items.documents.map(({ id }) => id);
+  const copyQuery = useDocumentsByField('products', 'supplier_item_id', itemIds, {
+    isCached: queriedBrandName === null,
+  });
+  // Each new page reopens the query, and the rows above it keep their marks meanwhile.
+  const [copies, setCopies] = useState(copyQuery.documents);
+  if (!copyQuery.isLoading && copies !== copyQuery.documents) setCopies(copyQuery.documents);
 
   return {
     brands: brands.documents,
@@ -33,6 +40,6 @@ export function useSupplierCatalogue(brandName: string | null): SupplierCatalogu
       ...items,
       documents: items.documents.filter((item) => brandName === null || item.brand === brandName),
     },
-    productIdsByItemId: new Map(copies.documents.map((product) => [product.supplier_item_id, product.id])),
+    productIdsByItemId: new Map(copies.map((product) => [product.supplier_item_id, product.id])),
   };
 }

@@ -15,6 +15,7 @@ export const auth = {
   providerNames: { google: 'Google', apple: 'Apple' },
   continueWith: (providerName: string): string => `Continue with ${providerName}`,
   continueWithPhone: 'Continue with phone',
+  legalPages: { terms: 'Terms of service', privacy: 'Privacy policy' },
   providerUnavailable: (providerName: string): string =>
     `${providerName} sign-in isn't set up yet. Please use another way.`,
   takingLong: 'This is taking longer than usual.',

@@ -40,6 +40,7 @@ export const liveConsole = {
     linksSent: (count: number): string => `${count} sent`,
     linksFailed: (count: number): string => `${count} failed`,
     mutedViewers: 'Muted viewers',
+    moreMutedViewers: 'Show more',
   },
   notices: {
     waiting: 'Waiting for the encoder to start.',

@@ -119,6 +119,7 @@ export const orders = {
     payBy: (time: string): string => `Payment due: ${time}`,
     overdueSince: (time: string): string =>
       `Payment was due: ${time}. Cancel the order to put its stock back on sale.`,
+    paidTwice: 'This order was paid more than once',
     refundOwed: (amount: string): string => `Send ${amount} back to the customer, then mark it refunded.`,
     cancelledNote: 'This order was cancelled and its stock was restored.',
     items: 'Items',
@@ -169,6 +170,7 @@ export const orders = {
     order_is_shipped: 'This order has already shipped.',
     order_is_cancelled: 'This order was cancelled.',
     payment_amount_mismatch: "The payment doesn't match the order total.",
+    refund_amount_changed: 'The amount to refund has changed. Check it, then try again.',
     no_orders_to_export: 'There are no confirmed orders to export.',
     too_many_orders_to_export: 'That is too many orders for one sheet. Export one broadcast at a time.',
   } satisfies ErrorMessages,

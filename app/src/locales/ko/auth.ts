@@ -15,6 +15,7 @@ export const auth: typeof english = {
   providerNames: { google: 'Google', apple: 'Apple' },
   continueWith: (providerName) => `${providerName}로 계속하기`,
   continueWithPhone: '휴대폰 번호로 계속하기',
+  legalPages: { terms: '이용약관', privacy: '개인정보 처리방침' },
   providerUnavailable: (providerName) =>
     `${providerName} 로그인은 아직 준비되지 않았어요. 다른 방법을 이용해 주세요.`,
   takingLong: '평소보다 오래 걸리고 있어요.',

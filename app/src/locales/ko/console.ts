@@ -39,6 +39,7 @@ export const liveConsole: typeof english = {
     linksSent: (count) => `${count}건 발송`,
     linksFailed: (count) => `${count}건 실패`,
     mutedViewers: '채팅 금지한 시청자',
+    moreMutedViewers: '더 보기',
   },
   notices: {
     waiting: '송출을 시작하면 바로 방송이 공개돼요.',

@@ -4,6 +4,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LegalLinks } from '../../components/auth/LegalLinks';
 import { SignInStatusBanner } from '../../components/auth/SignInStatusBanner';
 import { WelcomeIllustration } from '../../components/auth/WelcomeIllustration';
 import { AppText, Button, ThemeProvider } from '../../components/common';
@@ -30,10 +31,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
       >
         <ScrollView
           bounces={false}
-          contentContainerStyle={[
-            styles.content,
-            { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, spacing.lg) },
-          ]}
+          contentContainerStyle={[styles.content, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
         >
           <View style={styles.topBar}>
             <Image source={APP_MARK} accessibilityLabel="" style={styles.mark} />
@@ -81,6 +79,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
               onPress={() => navigation.navigate('PhoneSignIn')}
             />
           </View>
+          <LegalLinks />
         </ScrollView>
       </LinearGradient>
     </ThemeProvider>

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { LegalLinks } from '../../components/auth/LegalLinks';
 import { Avatar, ListGroup, ListRow, Pill, Screen, SectionTitle } from '../../components/common';
 import { AccountGroup } from '../../components/settings/AccountGroup';
 import { LanguageSheet } from '../../components/settings/LanguageSheet';
@@ -36,6 +37,7 @@ export function SettingsScreen(): ReactElement {
         />
       </ListGroup>
       <AccountGroup />
+      <LegalLinks />
       <LanguageSheet isVisible={isLanguageSheetVisible} onClose={() => setIsLanguageSheetVisible(false)} />
     </Screen>
   );

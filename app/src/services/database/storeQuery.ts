@@ -24,7 +24,7 @@ export type ReadableCollection = Extract<
 
 export type DocumentOf<Name extends ReadableCollection> = CollectionDocuments[Name] & { id: string };
 
-type FieldName<Name extends ReadableCollection> = keyof CollectionDocuments[Name] & string;
+type FieldName<Name extends ReadableCollection> = 'id' | (keyof CollectionDocuments[Name] & string);
 
 export type QueryFilter<Name extends ReadableCollection> = readonly [
   field: FieldName<Name> | `${FieldName<Name>}.${string}`,

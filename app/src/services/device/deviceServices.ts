@@ -40,6 +40,8 @@ export interface DateTimePickerProps {
 export interface DeviceServices {
   /** The deep link that opened the app, if any. */
   getLaunchUrl: () => string | null;
+  /** Keeps the next user's session from opening the previous user's link. */
+  clearLaunchUrl: () => void;
   /** Resolves with the `dangol://` URL that ended the flow, or null if the seller closed the browser. */
   openAuthSession: (url: string, returnUrl: string) => Promise<string | null>;
   openUrl: (url: string) => Promise<void>;

@@ -32,6 +32,7 @@ async function shareFile({ fileName, contentType, ...content }: SharedFile): Pro
 export function createPhoneServices(): DeviceServices {
   return {
     getLaunchUrl: Linking.getLinkingURL,
+    clearLaunchUrl: Linking.clearInitialURL,
     async openAuthSession(url, returnUrl) {
       await waitForModalDismissal();
       const result = await WebBrowser.openAuthSessionAsync(url, returnUrl);

@@ -3,6 +3,12 @@ import type { Mailer } from './mailer';
 
 const SMTP_TIMEOUT_MS = 15_000;
 
+/** The server's own text often quotes the recipient's address, which must not reach the log. */
+function throwWithoutRecipient(error: unknown): never {
+  const { code, command, responseCode } = error as { code?: string; command?: string; responseCode?: number };
+  throw new Error(`SMTP request failed: code=${code}, command=${command}, responseCode=${responseCode}`);
+}
+
 export function createSmtpMailer(smtpUrl: string, fromAddress: string): Mailer {
   const transport = createTransport({
     url: smtpUrl,
@@ -13,11 +19,10 @@ export function createSmtpMailer(smtpUrl: string, fromAddress: string): Mailer {
   const senderDomain = fromAddress.slice(fromAddress.lastIndexOf('@') + 1);
   return {
     async send({ idempotencyKey, ...content }) {
-      await transport.sendMail({
-        ...content,
-        from: { name: 'Dangol', address: fromAddress },
-        messageId: `<${idempotencyKey}@${senderDomain}>`,
-      });
+      const from = { name: 'Dangol', address: fromAddress };
+      await transport
+        .sendMail({ ...content, from, messageId: `<${idempotencyKey}@${senderDomain}>` })
+        .catch(throwWithoutRecipient);
     },
   };
 }

@@ -35,6 +35,18 @@ describe('placing an order', () => {
     expect(order).toMatchObject({ state: 'pending', totalKrw: 57_000, pointsUsed: 1000 });
   });
 
+  it('refuses an order that costs more than the buyer was shown', async () => {
+    await expect(buyer.placeOrder({ lines: createLines(), maxTotalKrw: 28_999 })).rejects.toMatchObject({
+      code: 'price_increased',
+    });
+  });
+
+  it('charges the lower price when the price has dropped', async () => {
+    const order = await buyer.placeOrder({ lines: createLines(), maxTotalKrw: 39_000 });
+
+    expect(order.totalKrw).toBe(29_000);
+  });
+
   it('refuses a line that names its own price', async () => {
     const lines = createLines().map((line) => ({ ...line, unitKrw: 1 }));
 

@@ -37,6 +37,7 @@ const orderSchema: z.ZodType<BuyerOrderRequest> = z.strictObject({
   requestId: documentIdSchema,
   lines: z.array(lineSchema).min(1).max(MAX_ORDER_LINES),
   pointsToUse: z.int().min(0),
+  maxTotalKrw: z.int().min(0).optional(),
   payMethod: z.enum(PAY_METHODS),
   depositorName: createTextSchema(1, MAX_MEMBER_NAME_LENGTH).nullable(),
   address: z.strictObject({

@@ -10,7 +10,7 @@ import { getElement, getInput, onClick, setText } from './dom';
 import { onSubmit, setFormError } from './forms';
 import { openSheet, reloadSheet } from './sheet';
 
-function readOrderRequest(form: HTMLFormElement, requestId: string): BuyerOrderRequest {
+function readOrderRequest(form: HTMLFormElement, requestId: string, maxTotalKrw: number): BuyerOrderRequest {
   const formData = new FormData(form);
   const getText = (name: string): string => String(formData.get(name) ?? '');
   return {
@@ -23,6 +23,7 @@ function readOrderRequest(form: HTMLFormElement, requestId: string): BuyerOrderR
       },
     ],
     pointsToUse: Number(getText('pointsToUse')),
+    maxTotalKrw,
     payMethod: getText('payMethod') as PayMethod,
     depositorName: getText('depositorName') || null,
     address: {
@@ -40,11 +41,28 @@ export function showCheckoutSoldOut(productId: string): void {
   if (form?.dataset.checkout === productId) setFormError(form, getErrorMessage('out_of_stock'));
 }
 
+/** Replaces `staleForm` with one that has the current prices and the same entries. */
+async function showCurrentPrices(staleForm: HTMLFormElement): Promise<void> {
+  const formData = new FormData(staleForm);
+  await reloadSheet();
+  const form = document.querySelector<HTMLFormElement>('[data-checkout]');
+  if (!form) return;
+  for (const input of form.querySelectorAll('input')) {
+    const value = formData.get(input.name);
+    if (input.type === 'radio') input.checked ||= !input.disabled && input.value === value;
+    else if (typeof value === 'string') input.value = value;
+  }
+  getInput(form, 'quantity').dispatchEvent(new Event('input', { bubbles: true }));
+  setFormError(form, getErrorMessage('price_increased'));
+}
+
 export function setUpCheckout(form: HTMLFormElement): void {
   // One id for the life of the form, so that a retry after a lost response places no second order.
   const requestId = createRandomId();
   const quantityInput = getInput(form, 'quantity');
   const pointsInput = form.querySelector<HTMLInputElement>('[name="pointsToUse"]');
+
+  let displayedTotalKrw = 0;
 
   /** Updates the limits and the displayed total. The server prices the order itself. */
   function updateForm(): void {
@@ -54,7 +72,8 @@ export function setUpCheckout(form: HTMLFormElement): void {
     const points = Math.min(Math.max(Math.trunc(Number(pointsInput?.value ?? 0)), 0), maxPoints);
     quantityInput.max = String(Math.min(Number(stock), MAX_LINE_QUANTITY));
     if (pointsInput) pointsInput.max = String(maxPoints);
-    setText(getElement(form, '[data-total]'), formatWon(subtotalKrw - points));
+    displayedTotalKrw = subtotalKrw - points;
+    setText(getElement(form, '[data-total]'), formatWon(displayedTotalKrw));
 
     // The choice may be scrolled out of view, so the footer repeats it.
     const payMethodInput = getElement<HTMLInputElement>(form, '[name="payMethod"]:checked');
@@ -81,11 +100,13 @@ export function setUpCheckout(form: HTMLFormElement): void {
   );
   onSubmit(form, async () => {
     try {
-      const order = await postJson<BuyerOrder>('/orders', readOrderRequest(form, requestId));
-      openSheet(`/orders/${order.id}`);
+      const request = readOrderRequest(form, requestId, displayedTotalKrw);
+      openSheet(`/orders/${(await postJson<BuyerOrder>('/orders', request)).id}`);
     } catch (error) {
-      if (getErrorCode(error) !== 'unauthenticated') throw error;
-      reloadSheet();
+      const code = getErrorCode(error);
+      if (code === 'price_increased') await showCurrentPrices(form);
+      else if (code === 'unauthenticated') await reloadSheet();
+      else throw error;
     }
   });
   updateForm();

@@ -32,8 +32,8 @@ export function openSheet(path: string): void {
   if (!dialog.open) dialog.showModal();
 }
 
-export function reloadSheet(): void {
-  void loadSheet(currentPath);
+export function reloadSheet(): Promise<void> {
+  return loadSheet(currentPath);
 }
 
 /** Waits for the buyer to finish in the sheet, so that a broadcast's start or end never interrupts an order. */
@@ -46,7 +46,7 @@ export function setUpSheet(setUpLoadedContent: (content: HTMLElement) => void): 
   setUpContent = setUpLoadedContent;
   onClick(document.body, '[data-sheet]', (button) => openSheet(button.dataset.sheet ?? ''));
   onClick(dialog, '[data-close-sheet]', () => dialog.close());
-  onClick(dialog, '[data-reload-sheet]', reloadSheet);
+  onClick(dialog, '[data-reload-sheet]', () => void reloadSheet());
   content.addEventListener('input', ({ target }) => (target as Element).setAttribute('data-edited', ''));
   // A click on the backdrop has the dialog itself as its target.
   dialog.addEventListener('click', ({ target }) => {

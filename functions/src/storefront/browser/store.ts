@@ -17,7 +17,7 @@ function setUpEach<Type extends HTMLElement>(
 
 setUpSharing();
 setUpSheet((content) => {
-  setUpEach(content, '[data-join]', (element) => setUpJoin(element, reloadSheet));
+  setUpEach(content, '[data-join]', (element) => setUpJoin(element, () => void reloadSheet()));
   setUpEach(content, '[data-checkout]', setUpCheckout);
 });
 setUpEach(document, '[data-join]', (element) => setUpJoin(element, () => location.reload()));

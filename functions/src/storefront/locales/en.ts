@@ -11,6 +11,7 @@ const errors = {
   code_expired: 'That code has expired. Please ask for a new one.',
   too_many_attempts: 'Too many wrong codes. Please ask for a new one.',
   invite_code_unknown: 'We could not find that invite code. Check it, or leave it empty.',
+  price_increased: 'The price has changed. Check the new total, then order again.',
   out_of_stock: 'Sold out, or fewer are left than you chose.',
   product_unavailable: 'This product is no longer on sale.',
   insufficient_points: 'You do not have that many points.',
@@ -188,6 +189,10 @@ export const en = {
       cancelled: 'This order was cancelled. Any points you used are back.',
     },
     refunds: { due: 'The seller will refund your payment.', refunded: 'Your payment has been refunded.' },
+    duplicateRefunds: {
+      due: 'You paid more than once, and the seller will refund the extra payment.',
+      refunded: 'Your extra payment has been refunded.',
+    },
     amountDue: 'Amount to pay',
     account: 'Account',
     holder: 'Account holder',

@@ -13,6 +13,7 @@ export const ko: Strings = {
     code_expired: '인증 시간이 지났어요. 인증번호를 다시 받아 주세요.',
     too_many_attempts: '입력 횟수를 초과했어요. 인증번호를 다시 받아 주세요.',
     invite_code_unknown: '초대 코드를 찾을 수 없어요. 다시 확인하거나 비워 주세요.',
+    price_increased: '가격이 바뀌었어요. 결제 금액을 확인하고 다시 주문해 주세요.',
     out_of_stock: '품절되었거나 남은 수량이 부족해요.',
     product_unavailable: '판매가 끝난 상품이에요.',
     insufficient_points: '보유 포인트가 부족해요.',
@@ -187,6 +188,10 @@ export const ko: Strings = {
       cancelled: '취소된 주문이에요. 사용한 포인트는 돌려드렸어요.',
     },
     refunds: { due: '결제한 금액은 판매자가 환불해 드려요.', refunded: '환불이 완료되었어요.' },
+    duplicateRefunds: {
+      due: '중복 결제된 금액은 판매자가 환불해 드려요.',
+      refunded: '중복 결제된 금액을 환불해 드렸어요.',
+    },
     amountDue: '결제할 금액',
     account: '입금 계좌',
     holder: '예금주',

@@ -19,6 +19,7 @@ const PROGRESS_STATES = ['pending', 'paid', 'confirmed', 'shipped'] as const;
 
 const StatusCard: FC<{ order: Order }> = ({ order }) => {
   const strings = useView().strings.order;
+  const refundMessages = order.state === 'cancelled' ? strings.refunds : strings.duplicateRefunds;
   const currentIndex = PROGRESS_STATES.findIndex((state) => state === order.state);
   return (
     <div class="card stack" data-order={order.id} data-state={order.state}>
@@ -26,7 +27,7 @@ const StatusCard: FC<{ order: Order }> = ({ order }) => {
         <h2 class="amount accent">{strings.states[order.state]}</h2>
         <p class="muted">
           {strings.messages[order.state]}{' '}
-          {order.refund_status !== 'none' && strings.refunds[order.refund_status]}
+          {order.refund_status !== 'none' && refundMessages[order.refund_status]}
         </p>
       </div>
       {order.state !== 'cancelled' && (

@@ -4,7 +4,7 @@ import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { darkTheme, MIN_TOUCH_SIZE } from '../../../constants';
 import { useFeedQueryState } from '../../../hooks/console/useFeedQueryState';
 import { useListHold } from '../../../hooks/console/useListHold';
-import { useChatMutes } from '../../../hooks/console/useMutedViewers';
+import { useRecentlyMutedMemberIds } from '../../../hooks/console/useMutedViewers';
 import { useChatMessages, useNewMessageCount, useOlderMessages } from '../../../hooks/console/useChatFeed';
 import { useQueuedReplies } from '../../../hooks/console/useReplies';
 import { useStrings } from '../../../hooks/useStrings';
@@ -61,7 +61,7 @@ export function ChatList({ broadcast, filter, onRetry }: ChatListProps): ReactEl
   const messages = useChatMessages(hold.isHeld);
   const loadOlderMessages = useOlderMessages().load;
   const queuedReplies = useQueuedReplies(broadcast.id);
-  const mutedMemberIds = new Set<string | null>(useChatMutes().map((mute) => mute.member_id));
+  const mutedMemberIds = useRecentlyMutedMemberIds();
 
   const listRef = useRef<FlatList<ChatMessage>>(null);
   const newestReplyId = queuedReplies.findLast((reply) => reply.status === 'queued')?.replyId;

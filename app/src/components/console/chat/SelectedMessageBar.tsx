@@ -1,7 +1,7 @@
 import type { ChatMessage } from '@dangol/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useChatMutes, useMuteAction } from '../../../hooks/console/useMutedViewers';
+import { useMuteAction, useRecentlyMutedMemberIds } from '../../../hooks/console/useMutedViewers';
 import { useMessageVisibility } from '../../../hooks/console/useChatFeed';
 import { useMessageSelection } from '../../../hooks/console/useReplies';
 import { useIsOffline } from '../../../hooks/useConnection';
@@ -27,7 +27,7 @@ function HideButton({ message }: { message: ChatMessage }): ReactElement {
 
 function MuteButton({ memberId, memberName }: { memberId: string; memberName: string }): ReactElement {
   const { chat } = useStrings().console;
-  const isMuted = useChatMutes().some((mute) => mute.member_id === memberId);
+  const isMuted = useRecentlyMutedMemberIds().has(memberId);
   const { setMuted, isDisabled } = useMuteAction(memberId, memberName);
   return (
     <Button

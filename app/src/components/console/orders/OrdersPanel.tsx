@@ -26,14 +26,15 @@ function OrderFilterChips({
   const orderCount = useBroadcastTotals()?.order_count;
   const paidCount = usePaidOrderIds().length;
   const pendingCount = usePendingOrderCount();
+  const hasAllOrders = orderCount !== undefined;
   return (
     <ChipRow<OrderFilter>
       value={filter}
       onChange={onChange}
       options={[
         { value: 'all', label: common.all, count: orderCount },
-        { value: 'paid', label: orders.filters.paid, count: paidCount },
-        { value: 'pending', label: orders.filters.pending, count: pendingCount },
+        { value: 'paid', label: orders.filters.paid, count: hasAllOrders ? paidCount : undefined },
+        { value: 'pending', label: orders.filters.pending, count: hasAllOrders ? pendingCount : undefined },
       ]}
     />
   );

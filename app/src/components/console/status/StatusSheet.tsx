@@ -116,14 +116,22 @@ function StatusDetails({ broadcast }: { broadcast: Broadcast }): ReactElement {
         ))}
         <PurchaseLinksRow />
       </View>
-      {mutes.length > 0 && (
+      {mutes.documents.length > 0 && (
         <View>
           <AppText variant="label" color="secondary" role="heading">
             {status.mutedViewers}
           </AppText>
-          {mutes.map((mute) => (
+          {mutes.documents.map((mute) => (
             <MutedViewerRow key={mute.id} mute={mute} />
           ))}
+          {(mutes.hasMore || mutes.isLoadingMore) && (
+            <Button
+              label={status.moreMutedViewers}
+              variant="link"
+              isLoading={mutes.isLoadingMore}
+              onPress={mutes.loadMore}
+            />
+          )}
         </View>
       )}
     </>
