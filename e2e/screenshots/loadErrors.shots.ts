@@ -3,10 +3,9 @@ import { CATALOGS } from '../../app/src/locales';
 import { uploadRules } from '../../dev/backend/emulatorProject';
 import { expect, test } from '../harness';
 
-const SESSION_COLLECTIONS = ['stores', 'staff_members'];
-
 test('screens whose data cannot be read', async ({ backend, shop, language, openApp, capture }) => {
-  const deniedCollections = STAFF_READABLE_COLLECTIONS.filter((name) => !SESSION_COLLECTIONS.includes(name));
+  // The session needs the store, and reads the user's own membership under another rule.
+  const deniedCollections = STAFF_READABLE_COLLECTIONS.filter((name) => name !== 'stores');
   await uploadRules(backend.appConfig.projectId, deniedCollections);
   const pathsByScreen = {
     home: '/home',
@@ -17,7 +16,10 @@ test('screens whose data cannot be read', async ({ backend, shop, language, open
     orders: '/orders',
     customers: '/customers',
     clips: '/marketing/clips',
+    'main-page': '/marketing/main-page',
     channels: '/channels',
+    alerts: '/alerts',
+    staff: '/settings/staff',
   };
 
   for (const [screenName, path] of Object.entries(pathsByScreen)) {

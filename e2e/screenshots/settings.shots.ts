@@ -123,6 +123,17 @@ test('staff list', async ({ backend, createPhonePage, openApp, page, capture, la
   await capture('staff-invite-mail', { page: mailPage });
 });
 
+test('staff list while it loads', async ({ backend, openApp, page, capture, language }) => {
+  const { common, staff } = CATALOGS[language];
+  await openApp({ user: (await insertStore(backend.context)).owner, path: '/settings' });
+  const staffRow = page.getByRole('button', { name: new RegExp(`^${staff.title}`) });
+  await expect(staffRow).toBeVisible();
+  backend.network.stall();
+  await staffRow.click();
+  await expect(page.getByLabel(common.loading).last()).toBeVisible();
+  await capture('staff-loading');
+});
+
 test('export and deletion', async ({ shop, openApp, page, capture, language }) => {
   const { common, settings } = CATALOGS[language];
   const { deletion } = settings;

@@ -46,6 +46,8 @@ export function NewestOrderBar(): ReactElement {
         <AppText
           variant="bodySmall"
           color="body"
+          numberOfLines={1}
+          adjustsFontSizeToFit
           style={styles.amount}
         >{`${orders.newest[order.state]} ${formatWon(order.total_krw)}`}</AppText>
       </View>
@@ -72,7 +74,7 @@ const styles = StyleSheet.create({
   actionable: { backgroundColor: colors.successSurfaceOnDark },
   sentence: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs, overflow: 'hidden' },
   name: { flexShrink: 1 },
-  amount: { flexShrink: 0 },
+  amount: { flexShrink: 0, maxWidth: '100%' },
   trailing: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
