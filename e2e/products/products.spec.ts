@@ -108,6 +108,18 @@ test('renaming a product does not restore the units that sold meanwhile', async 
   await expect(page.getByTestId('product-row')).toContainText(/Long coat.*7 in stock/);
 });
 
+test('a rejected save scrolls to the first invalid field', async ({ backend, openApp, page }) => {
+  const { owner } = await insertStore(backend.context);
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openApp({ user: owner, path: '/products/form' });
+  await page.getByRole('textbox', { name: 'Description' }).fill('Fully lined');
+  await expect(page.getByRole('textbox', { name: 'Name', exact: true })).not.toBeInViewport();
+
+  await page.getByRole('button', { name: 'Save product' }).click();
+
+  await expect(page.getByText('Enter a name.')).toBeInViewport();
+});
+
 test('search finds part of a Hangul name beyond the first page', async ({ backend, openApp, page }) => {
   const { store, owner } = await insertStore(backend.context);
   await insertProduct(backend.context, store.id, { name: '울 캐시미어 머플러', created_at: 1 });

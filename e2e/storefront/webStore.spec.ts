@@ -71,7 +71,7 @@ test('a buyer sees a raised price before ordering, and keeps what they entered',
   const product = await insertProduct(context, store.id, { price_krw: 29_000 });
   await signInReturningBuyer(page, backend, store);
   await page.goto(`${getStoreUrl(context, store)}/products/${product.id}`);
-  await getButton(page, 'Buy now').click();
+  await page.getByRole('button', { name: 'Buy now' }).click();
   await page.getByRole('spinbutton', { name: 'Quantity' }).fill('2');
   await getCollection(context, 'products').doc(product.id).update({ price_krw: 35_000 });
 

@@ -27,6 +27,8 @@ export interface FormStatus {
   isDirty: boolean;
   isSubmitting: boolean;
   submitError: string | null;
+  /** How many submits have failed, on the phone or on the server. */
+  rejectionCount?: number;
   submit: () => void;
 }
 
@@ -55,6 +57,7 @@ export function useForm<Values extends object, Code extends string>({
   const [values, setValues] = useState(initialValues);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isSubmitting, setIsSubmitting] = useState(false);
+  const [rejectionCount, setRejectionCount] = useState(0);
   const [serverErrorCode, setServerErrorCode] = useState<AppErrorCode | null>(null);
 
   const invalidFields = (
@@ -80,11 +83,16 @@ export function useForm<Values extends object, Code extends string>({
     setServerErrorCode(null);
   }
 
+  function signalRejection(): void {
+    setRejectionCount((count) => count + 1);
+    playHaptic('error');
+  }
+
   function submitForm(): void {
     if (isSubmitting) return;
     setHasSubmitted(true);
     if (invalidFields.length > 0) {
-      playHaptic('error');
+      signalRejection();
       return;
     }
     Keyboard.dismiss();
@@ -97,7 +105,7 @@ export function useForm<Values extends object, Code extends string>({
       .catch((error: unknown) => {
         setSavedValues(savedValues);
         setServerErrorCode(getErrorCode(error));
-        playHaptic('error');
+        signalRejection();
       })
       .finally(() => setIsSubmitting(false));
   }
@@ -107,6 +115,7 @@ export function useForm<Values extends object, Code extends string>({
     errors,
     isDirty: JSON.stringify(values) !== JSON.stringify(savedValues),
     isSubmitting,
+    rejectionCount,
     submitError: shownErrors.length > 0 ? strings.common.checkFields : serverMessage,
     submit: submitForm,
     setValue,

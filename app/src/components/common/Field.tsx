@@ -4,6 +4,7 @@ import { MIN_TOUCH_SIZE, radius, spacing } from '../../constants';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { useTheme } from './ThemeProvider';
+import { useInvalidFieldRef } from './useInvalidFieldRef';
 
 export interface FieldProps {
   label: string;
@@ -21,8 +22,9 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
   const theme = useTheme();
+  const fieldRef = useInvalidFieldRef(Boolean(error));
   return (
-    <View style={[styles.field, style]}>
+    <View ref={fieldRef} collapsable={false} style={[styles.field, style]}>
       <AppText variant="label" color="body">
         {label}
       </AppText>

@@ -60,7 +60,7 @@ export function DiscardDialog(dialogProps: {
   );
 }
 
-interface FormScreenProps extends Omit<ScreenProps, 'footer'> {
+interface FormScreenProps extends Omit<ScreenProps, 'footer' | 'rejectionCount'> {
   form: FormStatus;
   submitLabel?: string;
   submitVariant?: ButtonVariant;
@@ -98,6 +98,7 @@ export function FormScreen({
     <>
       <Screen
         {...screenProps}
+        rejectionCount={form.rejectionCount}
         footer={
           <>
             <FormSubmitBar

@@ -8,9 +8,7 @@ const VIEWPORT_HEIGHT = 300;
 function showKeyboardForInput(top: number, height: number): jest.Mock {
   render(<FormScrollView />);
   const scrollView = screen.UNSAFE_getByType(ScrollView);
-  const { innerViewRef } = scrollView.props as { innerViewRef: { current: object | null } };
   const { scrollTo } = scrollView.instance as { scrollTo: jest.Mock };
-  innerViewRef.current = {};
   scrollTo.mockClear();
   jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue({
     measureLayout: (_content: object, onSuccess: (...frame: number[]) => void) =>

@@ -1,22 +1,53 @@
-import { useEffect, useRef, type ReactElement, type RefObject } from 'react';
-import { Keyboard, ScrollView, TextInput, type ScrollViewProps, type View } from 'react-native';
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { spacing } from '../../constants';
 import { isAnyModalOpen } from '../../lib/openModals';
+import { InvalidFieldContext } from './useInvalidFieldRef';
 
 /** Leaves room for the hint or error below an input. */
 const INPUT_BOTTOM_MARGIN = spacing.xxxl;
+const FIELD_TOP_MARGIN = spacing.xxxl;
+
+interface FormScrollViewProps {
+  children?: ReactNode;
+  contentStyle?: StyleProp<ViewStyle>;
+  /** Each increase scrolls to the first invalid field. */
+  rejectionCount?: number;
+}
 
 /**
  * Scrolls the focused input into view once the keyboard has shrunk the viewport.
  * Android's scroll view does that natively. On iOS a multiline input stays covered.
  */
-export function FormScrollView(
-  props: Pick<ScrollViewProps, 'children' | 'contentContainerStyle'>,
-): ReactElement {
+export function FormScrollView({
+  children,
+  contentStyle,
+  rejectionCount = 0,
+}: FormScrollViewProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const viewportHeightRef = useRef(0);
   const scrollOffsetRef = useRef(0);
+  const handledRejectionCountRef = useRef(0);
+
+  const scrollToFirstInvalidField = useCallback(
+    (field: View): void => {
+      if (handledRejectionCountRef.current === rejectionCount || !contentRef.current) return;
+      handledRejectionCountRef.current = rejectionCount;
+      field.measureLayout(contentRef.current, (_left, top) =>
+        scrollViewRef.current?.scrollTo({ y: Math.max(0, top - FIELD_TOP_MARGIN) }),
+      );
+    },
+    [rejectionCount],
+  );
 
   useEffect(() => {
     function scrollToInput(_left: number, top: number, _width: number, height: number): void {
@@ -35,7 +66,7 @@ export function FormScrollView(
   return (
     <ScrollView
       ref={scrollViewRef}
-      innerViewRef={contentRef as RefObject<View>}
+      contentContainerStyle={styles.container}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onLayout={({ nativeEvent }) => {
@@ -44,7 +75,12 @@ export function FormScrollView(
       onScroll={({ nativeEvent }) => {
         scrollOffsetRef.current = nativeEvent.contentOffset.y;
       }}
-      {...props}
-    />
+    >
+      <View ref={contentRef} collapsable={false} style={contentStyle}>
+        <InvalidFieldContext value={scrollToFirstInvalidField}>{children}</InvalidFieldContext>
+      </View>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({ container: { flexGrow: 1 } });

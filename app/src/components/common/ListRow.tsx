@@ -46,7 +46,7 @@ export function ListRow({
         <AppText
           variant="subtitle"
           color={isDestructive ? 'danger' : 'text'}
-          numberOfLines={isSingleLine ? 1 : 3}
+          numberOfLines={isSingleLine ? 1 : undefined}
         >
           {title}
         </AppText>

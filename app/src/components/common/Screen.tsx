@@ -18,6 +18,8 @@ export interface ScreenProps extends HeaderProps {
   isScrollable?: boolean;
   /** The time of the data on screen, for the Offline bar. */
   cachedAtMs?: number | null;
+  /** A form's rejected submits. Each one scrolls to the first invalid field. */
+  rejectionCount?: number;
 }
 
 const BottomPaddingContext = createContext<number>(spacing.lg);
@@ -33,6 +35,7 @@ export function Screen({
   toolbar,
   isScrollable = true,
   cachedAtMs,
+  rejectionCount,
   ...headerProps
 }: ScreenProps): ReactElement {
   const deviceBottomInset = useBottomInset();
@@ -46,7 +49,10 @@ export function Screen({
       {toolbar}
       <BottomPaddingContext value={paddingBottom}>
         {isScrollable ? (
-          <FormScrollView contentContainerStyle={[styles.scrollContent, { paddingBottom }]}>
+          <FormScrollView
+            rejectionCount={rejectionCount}
+            contentStyle={[styles.scrollContent, { paddingBottom }]}
+          >
             {children}
           </FormScrollView>
         ) : (

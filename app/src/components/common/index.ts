@@ -51,3 +51,4 @@ export * from './ThemeProvider';
 export * from './Thumbnail';
 export * from './Toast';
 export * from './Touchable';
+export { useInvalidFieldRef } from './useInvalidFieldRef';

@@ -59,7 +59,13 @@ function OrderNotice({ order, nowMs }: OrderProgressProps): ReactElement | null 
   if (order.refund_status === 'due') {
     const isPaidTwice = order.state !== 'cancelled' || order.refund_due_krw > order.total_krw;
     const message = detail.refundOwed(formatWon(order.refund_due_krw));
-    return <Banner tone="danger" title={isPaidTwice ? detail.paidTwice : undefined} message={message} />;
+    return (
+      <Banner
+        tone="danger"
+        title={isPaidTwice ? detail.paidTwice : detail.cancelledTitle}
+        message={message}
+      />
+    );
   }
   if (order.state === 'cancelled') return <Banner tone="neutral" message={detail.cancelledNote} />;
   if (isOrderOverdue(order, nowMs))

@@ -17,6 +17,7 @@ import {
   FormSection,
   TextField,
   useInputFrameStyle,
+  useInvalidFieldRef,
   type AppTextInputProps,
 } from '../common';
 
@@ -54,8 +55,9 @@ function VariantRow({
 }: VariantRowProps): ReactElement {
   const { form: strings, fieldErrors } = useStrings().products;
   const errorCode = stockError ?? priceError;
+  const fieldRef = useInvalidFieldRef(errorCode !== undefined);
   return (
-    <View>
+    <View ref={fieldRef} collapsable={false}>
       <View style={styles.row}>
         <AppText variant="label" style={styles.labelColumn}>
           {label}

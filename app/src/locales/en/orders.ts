@@ -119,6 +119,7 @@ export const orders = {
     payBy: (time: string): string => `Payment due: ${time}`,
     overdueSince: (time: string): string =>
       `Payment was due: ${time}. Cancel the order to put its stock back on sale.`,
+    cancelledTitle: 'This order was cancelled',
     paidTwice: 'This order was paid more than once',
     refundOwed: (amount: string): string => `Send ${amount} back to the customer, then mark it refunded.`,
     cancelledNote: 'This order was cancelled and its stock was restored.',

@@ -104,6 +104,7 @@ export const orders: typeof english = {
     steps: { pending: '주문', paid: '결제', confirmed: '확정', shipped: '발송' },
     payBy: (time) => `입금 기한: ${time}`,
     overdueSince: (time) => `입금 기한(${time})이 지났어요. 주문을 취소하면 재고가 복구돼요.`,
+    cancelledTitle: '취소된 주문이에요',
     paidTwice: '중복 결제된 주문이에요',
     refundOwed: (amount) => `고객에게 ${amount}을 돌려드린 뒤 환불 완료로 처리해 주세요.`,
     cancelledNote: '취소된 주문이에요. 재고는 복구되었어요.',

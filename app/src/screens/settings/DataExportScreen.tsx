@@ -34,7 +34,6 @@ export function DataExportScreen(): ReactElement {
       <Button
         label={errorMessage ? common.retry : strings.start}
         icon="share-outline"
-        variant="accent"
         isDisabled={isOffline}
         onPress={start}
       />

@@ -42,7 +42,7 @@ export function StaffScreen(): ReactElement {
       title={staff.title}
       subtitle={staff.subtitle}
       cachedAtMs={query.cachedAtMs}
-      footer={hasStaff && <Button {...inviteAction} icon="person-add-outline" variant="accent" />}
+      footer={hasStaff && <Button {...inviteAction} icon="person-add-outline" />}
     >
       {hasStaff ? (
         <>
