@@ -207,3 +207,34 @@ test('an expired token pauses its chat, and reconnecting from the console resume
   await expect(getMessage(page, 'Written while paused')).toHaveCount(1);
   await expect(page.getByLabel('YouTube: Live')).toBeVisible();
 });
+
+test('an unanswered question is still counted after it has left the feed', async ({
+  backend,
+  streamTestSender,
+  openApp,
+}) => {
+  const { owner, broadcast, path } = await startConsoleScenario(backend, streamTestSender);
+  const laterBodies = Array.from({ length: CHAT_WINDOW_SIZE }, (_, index) => `Message ${index}`);
+  await insertStoreMessages(backend, broadcast, ['Is it lined?', ...laterBodies]);
+
+  const page = await openApp({ user: owner, path });
+
+  await expect(page.getByRole('radio', { name: 'Questions 1' })).toBeVisible();
+});
+
+test('the status sheet pages through the muted viewers', async ({ backend, streamTestSender, openApp }) => {
+  const { store, owner, path } = await startConsoleScenario(backend, streamTestSender);
+  await Promise.all(
+    Array.from({ length: 31 }, async () => {
+      const { id: memberId } = await insertMember(backend.context, store.id);
+      await backend.callAction(owner, 'setViewerMuted', { memberId, isMuted: true });
+    }),
+  );
+  const page = await openApp({ user: owner, path });
+  await page.getByTestId('console-summary').click();
+  await expect(getButton(page, 'Unmute')).toHaveCount(30);
+
+  await getButton(page, 'Show more').click();
+
+  await expect(getButton(page, 'Unmute')).toHaveCount(31);
+});

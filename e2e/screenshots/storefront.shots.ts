@@ -93,6 +93,13 @@ test('live page', async ({ page, backend, shop, streamTestSender, language, capt
   await page.locator('[data-pinned-buy]').click();
   await page.locator('[name=variantId]:enabled').first().check();
   await capture('checkout');
+  const { coat } = shop.products;
+  await getCollection(backend.context, 'products')
+    .doc(coat.id)
+    .update({ price_krw: coat.price_krw + 10_000 });
+  await submitSheetForm(page);
+  await expect(page.locator('[data-checkout] [data-form-error]')).not.toBeEmpty();
+  await capture('checkout-price-changed');
   await submitSheetForm(page);
   await expect(page.locator('.order-placed')).toBeVisible();
   await capture('order-placed');
