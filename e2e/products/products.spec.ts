@@ -1,6 +1,5 @@
-import type { Product } from '@dangol/domain';
+import { MAX_PRODUCT_SEARCH_RESULTS, type Product } from '@dangol/domain';
 import type { Page } from '@playwright/test';
-import { MAX_PRODUCT_SEARCH_RESULTS } from '../../app/src/services/productQueries';
 import type { Backend } from '../../dev/backend/startBackend';
 import { placeFixtureOrder } from '../../dev/fixtures/orderFixtures';
 import { buildSupplierItem, insertProduct, insertProductSeries } from '../../dev/fixtures/productFixtures';

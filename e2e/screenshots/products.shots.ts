@@ -1,6 +1,5 @@
-import { MAX_IMAGE_SIZE_BYTES, MAX_PRICE_KRW, MAX_STOCK } from '@dangol/domain';
+import { MAX_IMAGE_SIZE_BYTES, MAX_PRICE_KRW, MAX_PRODUCT_SEARCH_RESULTS, MAX_STOCK } from '@dangol/domain';
 import { CATALOGS } from '../../app/src/locales';
-import { MAX_PRODUCT_SEARCH_RESULTS } from '../../app/src/services/productQueries';
 import { insertProduct, insertProductSeries } from '../../dev/fixtures/productFixtures';
 import { insertStore } from '../../dev/fixtures/storeFixtures';
 import { PRODUCT_CATALOG } from '../../dev/seed/productCatalog';

@@ -1,7 +1,5 @@
-import { listProductSearchKeys, type ProductStatus } from '@dangol/domain';
+import { listProductSearchKeys, MAX_PRODUCT_SEARCH_RESULTS, type ProductStatus } from '@dangol/domain';
 import type { QueryFilter, StoreQuery } from './database/storeQuery';
-
-export const MAX_PRODUCT_SEARCH_RESULTS = 200;
 
 export interface ProductListCriteria {
   searchText: string;

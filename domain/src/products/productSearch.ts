@@ -1,5 +1,6 @@
 import { normalizeText } from '../common';
 
+export const MAX_PRODUCT_SEARCH_RESULTS = 200;
 /** Firestore allows 100 filters in a query, and this many leave hardly any false match. */
 const MAX_SEARCH_KEY_COUNT = 20;
 

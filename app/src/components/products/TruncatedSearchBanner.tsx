@@ -1,6 +1,6 @@
+import { MAX_PRODUCT_SEARCH_RESULTS } from '@dangol/domain';
 import type { ReactElement } from 'react';
 import { useStrings } from '../../hooks/useStrings';
-import { MAX_PRODUCT_SEARCH_RESULTS } from '../../services/productQueries';
 import { Banner } from '../common';
 
 export function TruncatedSearchBanner(): ReactElement {

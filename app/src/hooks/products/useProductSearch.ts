@@ -1,9 +1,5 @@
-import { matchesProductSearch, type Product } from '@dangol/domain';
-import {
-  createProductSearchQuery,
-  MAX_PRODUCT_SEARCH_RESULTS,
-  type ProductListCriteria,
-} from '../../services/productQueries';
+import { matchesProductSearch, MAX_PRODUCT_SEARCH_RESULTS, type Product } from '@dangol/domain';
+import { createProductSearchQuery, type ProductListCriteria } from '../../services/productQueries';
 import { useQuery, type QueryResult } from '../useQuery';
 
 export interface ProductResult extends QueryResult<Product> {

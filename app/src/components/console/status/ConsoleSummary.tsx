@@ -1,7 +1,7 @@
 import { formatInteger, formatWon, type Broadcast } from '@dangol/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE, spacing } from '../../../constants';
+import { darkTheme, MIN_TOUCH_SIZE, spacing } from '../../../constants';
 import { useBroadcastHealth } from '../../../hooks/console/useBroadcastHealth';
 import { useBroadcastTotals } from '../../../hooks/console/useOrderFeed';
 import { useStrings } from '../../../hooks/useStrings';
@@ -94,5 +94,10 @@ const styles = StyleSheet.create({
   title: { flexShrink: 1 },
   metrics: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
   inlineMetric: { flexDirection: 'row-reverse', alignItems: 'baseline', gap: spacing.xs },
-  line: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+  line: {
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.sm,
+    borderBottomWidth: 1,
+    borderColor: darkTheme.border,
+  },
 });
