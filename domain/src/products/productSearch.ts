@@ -3,8 +3,10 @@ import { normalizeText } from '../common';
 export const MAX_PRODUCT_SEARCH_RESULTS = 200;
 /** Firestore allows 100 filters in a query, and this many leave hardly any false match. */
 const MAX_SEARCH_KEY_COUNT = 20;
+const KEY_LENGTHS = [1, 2, 3];
+const MAX_KEY_LENGTH = Math.max(...KEY_LENGTHS);
 
-/** Has a key for each character of a name and for each pair of adjacent characters. */
+/** Has a key for each substring of a name that has up to three characters. */
 export type ProductSearchIndex = Record<string, true>;
 
 /** Encodes code points, because a field path cannot hold characters such as `.` or `/`. */
@@ -12,8 +14,10 @@ function toSearchKey(characters: readonly string[]): string {
   return characters.map((character) => `u${character.codePointAt(0)?.toString(16)}`).join('');
 }
 
-function listPairKeys(characters: readonly string[]): string[] {
-  return characters.slice(1).map((_, index) => toSearchKey(characters.slice(index, index + 2)));
+function listSubstringKeys(characters: readonly string[], keyLength: number): string[] {
+  return characters
+    .slice(keyLength - 1)
+    .map((_, index) => toSearchKey(characters.slice(index, index + keyLength)));
 }
 
 function listWords(searchText: string): string[] {
@@ -22,7 +26,7 @@ function listWords(searchText: string): string[] {
 
 export function createProductSearchIndex(name: string): ProductSearchIndex {
   const characters = Array.from(normalizeText(name));
-  const keys = [...characters.map((character) => toSearchKey([character])), ...listPairKeys(characters)];
+  const keys = KEY_LENGTHS.flatMap((keyLength) => listSubstringKeys(characters, keyLength));
   return Object.fromEntries(keys.map((key) => [key, true]));
 }
 
@@ -30,7 +34,7 @@ export function createProductSearchIndex(name: string): ProductSearchIndex {
 export function listProductSearchKeys(searchText: string): string[] {
   const keys = listWords(searchText).flatMap((word) => {
     const characters = Array.from(word);
-    return characters.length === 1 ? toSearchKey(characters) : listPairKeys(characters);
+    return listSubstringKeys(characters, Math.min(characters.length, MAX_KEY_LENGTH));
   });
   return [...new Set(keys)].slice(0, MAX_SEARCH_KEY_COUNT);
 }
