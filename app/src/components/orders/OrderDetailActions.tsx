@@ -1,4 +1,4 @@
-import { canTransitionOrder, formatWon, isPaymentReceived, type Order } from '@dangol/domain';
+import { canTransitionOrder, formatWon, getRefundOnCancelKrw, type Order } from '@dangol/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants';
@@ -11,7 +11,7 @@ export function OrderDetailActions({ order }: { order: Order }): ReactElement {
   const { detail } = useStrings().orders;
   const { forward, cancel } = useOrderActions(order);
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
-  const isRefundNeeded = isPaymentReceived(order.state) && order.total_krw > 0;
+  const refundKrw = getRefundOnCancelKrw(order);
 
   return (
     <View style={styles.row}>
@@ -28,11 +28,7 @@ export function OrderDetailActions({ order }: { order: Order }): ReactElement {
         isVisible={isConfirmingCancel}
         isDestructive
         title={detail.cancelTitle(order.number)}
-        message={
-          isRefundNeeded
-            ? detail.cancelPaid(formatWon(order.total_krw + order.refund_due_krw))
-            : detail.cancelUnpaid
-        }
+        message={refundKrw > 0 ? detail.cancelPaid(formatWon(refundKrw)) : detail.cancelUnpaid}
         cancelLabel={detail.keepOrder}
         confirmLabel={cancel.label}
         isLoading={cancel.isLoading}

@@ -1,4 +1,4 @@
-import { formatWon, isPaymentReceived } from '@dangol/domain';
+import { formatWon, getRefundOnCancelKrw } from '@dangol/domain';
 import type { ReactElement } from 'react';
 import { useOrderTransition } from '../../../hooks/console/useOrderTransition';
 import { useFeedOrder } from '../../../hooks/console/useOrderFeed';
@@ -17,6 +17,7 @@ export function CancelOrderDialog({
   const transitionOrders = useOrderTransition();
   const { order } = useFeedOrder(orderId);
   if (!order) return null;
+  const refundKrw = getRefundOnCancelKrw(order);
 
   function cancelOrder(): void {
     onClose();
@@ -30,8 +31,8 @@ export function CancelOrderDialog({
       isDestructive
       title={orders.cancelTitle(order.number)}
       message={
-        isPaymentReceived(order.state) && order.total_krw > 0
-          ? orders.cancelPaid(order.member_name, formatWon(order.total_krw))
+        refundKrw > 0
+          ? orders.cancelPaid(order.member_name, formatWon(refundKrw))
           : orders.cancelUnpaid(order.member_name)
       }
       confirmLabel={orders.cancelConfirm}
