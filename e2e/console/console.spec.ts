@@ -1,8 +1,10 @@
+import { MAX_PRODUCT_SEARCH_RESULTS } from '@dangol/domain';
 import type { Page } from '@playwright/test';
 import { CHAT_WINDOW_SIZE } from '../../app/src/services/chatQueries';
 import { createMemberClient } from '../../dev/buyer/createMemberClient';
 import { insertMember } from '../../dev/fixtures/memberFixtures';
 import { placeFixtureOrder } from '../../dev/fixtures/orderFixtures';
+import { insertProductSeries } from '../../dev/fixtures/productFixtures';
 import { findDocument } from '../../functions/src/core/documents';
 import { answerConsentPage } from '../channels/answerConsentPage';
 import { expect, test } from '../harness';
@@ -237,4 +239,19 @@ test('the status sheet pages through the muted viewers', async ({ backend, strea
   await getButton(page, 'Show more').click();
 
   await expect(getButton(page, 'Unmute')).toHaveCount(31);
+});
+
+test('the product drawer says when a search has more matches than it shows', async ({
+  backend,
+  streamTestSender,
+  openApp,
+}) => {
+  const { store, owner, path } = await startConsoleScenario(backend, streamTestSender);
+  await insertProductSeries(backend.context, store.id, 'Cardigan', MAX_PRODUCT_SEARCH_RESULTS + 1);
+  const page = await openApp({ user: owner, path });
+  await getButton(page, 'Products').click();
+
+  await page.getByRole('searchbox').fill('cardigan');
+
+  await expect(page.getByText('Showing 200 matches')).toBeVisible();
 });

@@ -19,7 +19,7 @@ export function useDrawerProducts(
   broadcast: Broadcast,
   featuredProducts: readonly Product[],
   searchText: string,
-): { results: DrawerProduct[]; isSearching: boolean } {
+): { results: DrawerProduct[]; isSearching: boolean; isTruncated: boolean } {
   const debouncedText = useDebouncedValue(searchText);
   const storeSearch = useProductSearch({ searchText: debouncedText, status: null });
 
@@ -39,5 +39,6 @@ export function useDrawerProducts(
   return {
     results: [...featuredResults, ...storeResults],
     isSearching: debouncedText !== searchText || storeSearch.isLoading,
+    isTruncated: storeSearch.isTruncated,
   };
 }

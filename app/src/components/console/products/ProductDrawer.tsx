@@ -7,6 +7,7 @@ import { useIsOffline } from '../../../hooks/useConnection';
 import type { QueryResult } from '../../../hooks/useQuery';
 import { useStrings } from '../../../hooks/useStrings';
 import { AppText, Button, SearchField, Sheet, showToast } from '../../common';
+import { TruncatedSearchBanner } from '../../products/TruncatedSearchBanner';
 import { FeedPlaceholder } from '../FeedPlaceholder';
 import { DrawerProductRow } from './DrawerProductRow';
 import { QuickAddSheet } from './QuickAddSheet';
@@ -32,7 +33,11 @@ export function ProductDrawer({
   const [searchText, setSearchText] = useState('');
   const [isAdding, setIsAdding] = useState(false);
   const [stockProductId, setStockProductId] = useState<string | null>(null);
-  const { results, isSearching } = useDrawerProducts(broadcast, featuredProducts.documents, searchText);
+  const { results, isSearching, isTruncated } = useDrawerProducts(
+    broadcast,
+    featuredProducts.documents,
+    searchText,
+  );
   const stockProduct = results.find(({ product }) => product.id === stockProductId)?.product;
   const firstStoreResultIndex = results.findIndex(({ position }) => position === null);
 
@@ -112,6 +117,7 @@ export function ProductDrawer({
           data={results}
           keyExtractor={({ product }) => product.id}
           renderItem={renderProduct}
+          ListHeaderComponent={isTruncated ? <TruncatedSearchBanner /> : null}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.list}
         />
