@@ -136,11 +136,25 @@ test('search finds words in any order among many similar names', async ({ backen
   await insertProductSeries(backend.context, store.id, '니트 가디건', MAX_PRODUCT_SEARCH_RESULTS + 1);
   await openApp({ user: owner, path: '/products' });
 
-  await page.getByRole('searchbox').fill('가디건');
-  await expect(page.getByText('Showing 200 matches')).toBeVisible();
   await page.getByRole('searchbox').fill('가디건 블랙');
 
   await expect(page.getByTestId('product-row')).toHaveText([/블랙 울 니트 가디건/]);
+});
+
+test('the notice of too many matches shows until the search is narrowed', async ({
+  backend,
+  openApp,
+  page,
+}) => {
+  const { store, owner } = await insertStore(backend.context);
+  await insertProductSeries(backend.context, store.id, '니트 가디건', MAX_PRODUCT_SEARCH_RESULTS + 1);
+  await openApp({ user: owner, path: '/products' });
+  await page.getByRole('searchbox').fill('가디건');
+  await expect(page.getByText('Showing 200 matches')).toBeVisible();
+
+  await page.getByRole('searchbox').fill('가디건 201');
+
+  await expect(page.getByTestId('product-row')).toHaveCount(1);
   await expect(page.getByText('Showing 200 matches')).toBeHidden();
 });
 
