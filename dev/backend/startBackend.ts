@@ -42,8 +42,8 @@ export interface Backend extends DevEnvironment {
   runScheduledJobs: () => Promise<void>;
   /** Stops the two Firestore triggers, for a caller that runs them elsewhere. */
   stopTriggers: () => void;
-  /** `keepsDocuments` skips their deletion, which takes the emulator minutes for a large project. */
-  stop: (options?: { keepsDocuments?: boolean }) => Promise<void>;
+  /** `shouldKeepDocuments` skips their deletion, which takes the emulator minutes for a large project. */
+  stop: (options?: { shouldKeepDocuments?: boolean }) => Promise<void>;
 }
 
 function createAdjustableClock(): AdjustableClock {
@@ -92,12 +92,12 @@ export async function startBackend(): Promise<Backend> {
     network: network.faults,
     runScheduledJobs: () => runScheduledJobs(context),
     stopTriggers,
-    async stop({ keepsDocuments = false } = {}) {
+    async stop({ shouldKeepDocuments = false } = {}) {
       stopTriggers();
       server.close().closeAllConnections();
       await network.stop();
       // The emulator refuses while a transaction is open. That only costs memory, so it fails no test.
-      if (!keepsDocuments)
+      if (!shouldKeepDocuments)
         await project.deleteDocuments().catch((error: unknown) => console.warn(String(error)));
       await fakes.stop();
       await rm(mediaDirectory, { recursive: true, force: true });
