@@ -66,6 +66,7 @@ export function buildOrder(number: number, overrides: Partial<Order> = {}): Orde
     member_name: `Buyer ${number}`,
     items: [item],
     total_krw: 29_000,
+    refund_due_krw: 0,
     pay_method: 'bank_transfer',
     depositor_name: null,
     state: 'pending',
