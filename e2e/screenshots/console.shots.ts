@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  MAX_PRODUCT_SEARCH_RESULTS,
   MINUTE_MS,
   REPLY_LIFETIME_MS,
   type ChatSource,
@@ -12,7 +13,7 @@ import type { Backend } from '../../dev/backend/startBackend';
 import { createBuyerClient } from '../../dev/buyer/createBuyerClient';
 import { insertMember } from '../../dev/fixtures/memberFixtures';
 import { placeFixtureOrder } from '../../dev/fixtures/orderFixtures';
-import { insertProduct } from '../../dev/fixtures/productFixtures';
+import { insertProduct, insertProductSeries } from '../../dev/fixtures/productFixtures';
 import type { SeededShop } from '../../dev/seed/seedShop';
 import type { StreamTestSender } from '../../dev/simulator/streamTestSender';
 import { appendChatMessages } from '../../functions/src/chat/appendChatMessages';
@@ -153,6 +154,13 @@ test('chat, orders and products', async ({ backend, shop, streamTestSender, lang
   await page.getByRole('searchbox').fill('zzz');
   await expect(page.getByText(strings.products.noResultsTitle)).toBeVisible();
   await capture('drawer-no-results');
+  const coatName = shop.products.coat.name;
+  await insertProductSeries(backend.context, shop.store.id, coatName, MAX_PRODUCT_SEARCH_RESULTS);
+  await page.getByRole('searchbox').fill(coatName);
+  await expect(
+    page.getByText(CATALOGS[language].products.searchTruncated(MAX_PRODUCT_SEARCH_RESULTS)),
+  ).toBeVisible();
+  await capture('drawer-truncated');
   await closeSheet();
 
   await getButton(page, strings.end.button).click();
